@@ -1,0 +1,11 @@
+export type SerialQueue = <TResult>(task: () => Promise<TResult>) => Promise<TResult>;
+
+/** Runs tasks one at a time in call order. A rejected task does not stop later ones. */
+export function createSerialQueue(): SerialQueue {
+    let lastTask: Promise<unknown> = Promise.resolve();
+    return (task) => {
+        const result = lastTask.then(task);
+        lastTask = result.catch(() => undefined);
+        return result;
+    };
+}
