@@ -1,0 +1,21 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+/**
+ * Keeps an error's class, code and stack frames. Its message and detail are dropped, because
+ * PostgreSQL, SMTP servers and JSON.parse all quote users' data in them.
+ */
+function serializeError(error: unknown): Record<string, unknown> {
+    if (!(error instanceof Error)) {
+        return { type: typeof error };
+    }
+    const { code, constraint } = error as { code?: unknown; constraint?: unknown };
+    const frames = error.stack
+        ?.split('\n')
+        .slice(error.message.split('\n').length)
+        .map((frame) => frame.trim());
+    return { type: error.constructor.name, code, constraint, frames };
+}
+
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+    return pino({ level, serializers: { err: serializeError } }, destination);
+}

@@ -1,0 +1,45 @@
+import type { SessionContext } from '../../db/sessionTransaction.ts';
+
+export const AUDIT_ACTIONS = [
+    'invite_created',
+    'invite_resent',
+    'invite_revoked',
+    'people_imported',
+    'role_changed',
+    'coach_changed',
+    'house_changed',
+    'user_deactivated',
+    'user_reactivated',
+    'user_signed_out',
+    'house_created',
+    'house_renamed',
+    'house_deleted',
+    'organization_updated',
+    'deletion_opened',
+    'deletion_completed',
+] as const;
+
+interface AuditEvent {
+    action: (typeof AUDIT_ACTIONS)[number];
+    targetUserId?: string;
+    /** Must hold no user's id, name or email: erasure does not search it. */
+    details?: Record<string, string | number | boolean | string[] | null>;
+}
+
+/** Records an administrator's change in the transaction that makes it. */
+export async function recordAuditEvent(
+    { db, caller, now }: SessionContext,
+    { action, targetUserId, details = {} }: AuditEvent,
+): Promise<void> {
+    await db
+        .insertInto('auditEvents')
+        .values({
+            orgId: caller.orgId,
+            actorId: caller.userId,
+            action,
+            targetUserId,
+            details: JSON.stringify(details),
+            createdAt: now,
+        })
+        .execute();
+}

@@ -1,0 +1,3 @@
+import type { FeatureModule } from '../featureModule.ts';
+
+export const peopleImportModule: FeatureModule = { routes: [] };

@@ -1,0 +1,3 @@
+import type { FeatureModule } from '../featureModule.ts';
+
+export const placesModule: FeatureModule = { routes: [] };
