@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import * as SplashScreen from 'expo-splash-screen';
+import { createElement, type ReactElement } from 'react';
+import { createNativeServices } from '@/services/native/createNativeServices';
+import { deleteSharedFiles } from '@/services/native/files';
+import { App } from './App';
+
+// SessionProvider hides the splash screen once the first screen can draw from the cache.
+void SplashScreen.preventAutoHideAsync();
+deleteSharedFiles();
+
+const services = createNativeServices();
+
+function Root(): ReactElement {
+    return createElement(App, { services });
+}
+
+registerRootComponent(Root);

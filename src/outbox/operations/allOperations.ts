@@ -1,0 +1,20 @@
+import type { OutboxOperation } from '../types';
+import { checkInOperations } from './checkIns';
+import { goalOperations } from './goals';
+import { gratitudeOperations } from './gratitude';
+import { journalOperations } from './journal';
+import { messageOperations } from './messages';
+import { placeOperations } from './place';
+import { planOperations } from './plan';
+import { sobrietyOperations } from './sobriety';
+
+export const allOperations: readonly OutboxOperation[] = [
+    ...checkInOperations,
+    ...sobrietyOperations,
+    ...goalOperations,
+    ...journalOperations,
+    ...gratitudeOperations,
+    ...planOperations,
+    ...messageOperations,
+    ...placeOperations,
+];

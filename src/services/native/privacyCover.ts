@@ -1,0 +1,17 @@
+import * as ScreenCapture from 'expo-screen-capture';
+import { Platform } from 'react-native';
+import type { PrivacyCover } from '../types/privacyCover';
+
+const MAXIMUM_BLUR_INTENSITY = 1;
+
+/** On Android, only the flag that blocks screenshots also blanks the app switcher's preview. */
+export const nativePrivacyCover: PrivacyCover = {
+    enable: () =>
+        Platform.OS === 'ios'
+            ? ScreenCapture.enableAppSwitcherProtectionAsync(MAXIMUM_BLUR_INTENSITY)
+            : ScreenCapture.preventScreenCaptureAsync(),
+    disable: () =>
+        Platform.OS === 'ios'
+            ? ScreenCapture.disableAppSwitcherProtectionAsync()
+            : ScreenCapture.allowScreenCaptureAsync(),
+};
