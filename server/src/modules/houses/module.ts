@@ -1,3 +1,116 @@
+import { sql } from 'kysely';
+import { isConstraintViolation } from '../../db/errors.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+import { ProblemError } from '../../http/problem.ts';
+import { ADMIN_ROLES, STAFF_ROLES } from '../../http/roles.ts';
+import { defineRoute } from '../../http/route.ts';
+import { recordAuditEvent } from '../audit/auditEvents.ts';
 import type { FeatureModule } from '../featureModule.ts';
+import { getHouse, selectHouses } from './queries.ts';
+import { houseBodySchema, houseParamsSchema, houseSchema } from './schemas.ts';
 
-export const housesModule: FeatureModule = { routes: [] };
+function rethrowAsProblem(error: unknown): never {
+    if (isConstraintViolation(error, 'houses_name_key')) {
+        throw new ProblemError(409, 'house_name_taken', 'Another house already has this name.');
+    }
+    if (isConstraintViolation(error, 'users_house_fkey')) {
+        throw new ProblemError(409, 'house_not_empty', 'The house has invited or active users.');
+    }
+    throw error;
+}
+
+const listHouses = defineRoute({
+    operationId: 'listHouses',
+    summary: "List all of the organization's houses by name",
+    method: 'get',
+    path: '/houses',
+    roles: STAFF_ROLES,
+    response: createPageSchema(houseSchema),
+    async handler({ db }) {
+        const items = await selectHouses(db)
+            .orderBy(sql`lower(houses.name)`)
+            .execute();
+        return { items, nextCursor: null };
+    },
+});
+
+const createHouse = defineRoute({
+    operationId: 'createHouse',
+    summary: 'Add a house',
+    method: 'post',
+    path: '/houses',
+    roles: ADMIN_ROLES,
+    body: houseBodySchema,
+    response: houseSchema,
+    status: 201,
+    async handler(context) {
+        const { db, caller, body } = context;
+        const house = await db
+            .insertInto('houses')
+            .values({ orgId: caller.orgId, name: body.name })
+            .returning(['id', 'name'])
+            .executeTakeFirstOrThrow()
+            .catch(rethrowAsProblem);
+        await recordAuditEvent(context, {
+            action: 'house_created',
+            details: { houseName: house.name },
+        });
+        return { ...house, memberCount: 0, staffCount: 0 };
+    },
+});
+
+const renameHouse = defineRoute({
+    operationId: 'renameHouse',
+    summary: 'Rename a house',
+    method: 'patch',
+    path: '/houses/{houseId}',
+    roles: ADMIN_ROLES,
+    params: houseParamsSchema,
+    body: houseBodySchema,
+    response: houseSchema,
+    async handler(context) {
+        const { db, params, body } = context;
+        const house = await getHouse(db, params.houseId);
+        if (body.name !== house.name) {
+            await db
+                .updateTable('houses')
+                .set({ name: body.name })
+                .where('id', '=', house.id)
+                .execute()
+                .catch(rethrowAsProblem);
+            await recordAuditEvent(context, {
+                action: 'house_renamed',
+                details: { houseName: body.name, previousHouseName: house.name },
+            });
+        }
+        return { ...house, name: body.name };
+    },
+});
+
+const deleteHouse = defineRoute({
+    operationId: 'deleteHouse',
+    summary: 'Remove a house that has no invited or active users',
+    method: 'delete',
+    path: '/houses/{houseId}',
+    roles: ADMIN_ROLES,
+    params: houseParamsSchema,
+    async handler(context) {
+        const { db, params } = context;
+        const house = await getHouse(db, params.houseId);
+        await db
+            .updateTable('users')
+            .set({ houseId: null })
+            .where('houseId', '=', house.id)
+            .where('status', '=', 'deactivated')
+            .execute();
+        await db.deleteFrom('houses').where('id', '=', house.id).execute().catch(rethrowAsProblem);
+        await recordAuditEvent(context, {
+            action: 'house_deleted',
+            details: { houseName: house.name },
+        });
+    },
+});
+
+export const housesModule: FeatureModule = {
+    routes: [listHouses, createHouse, renameHouse, deleteHouse],
+};
