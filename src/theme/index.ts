@@ -1,0 +1,15 @@
+export { createThemedStyles } from './createThemedStyles';
+export { getMoodColor, getMoodLabel, MOOD_VALUES, roundMood, type MoodValue } from './moods';
+export type { ForegroundColor, Theme, Tone } from './themes';
+export {
+    durations,
+    fontScaleLimits,
+    iconSizes,
+    radii,
+    sizes,
+    spacing,
+    typography,
+    type TextVariant,
+} from './tokens';
+export { useIsCompactLayout } from './useIsCompactLayout';
+export { useTheme } from './useTheme';
