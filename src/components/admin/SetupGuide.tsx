@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function SetupGuide(): ReactElement | null {
+    return null;
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+interface MemberPlanTabProps {
+    memberId: string;
+}
+
+export function MemberPlanTab(_props: MemberPlanTabProps): ReactElement | null {
+    return null;
+}

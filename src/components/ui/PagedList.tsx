@@ -1,0 +1,128 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { spacing, useTheme } from '@/theme';
+import { InlineError } from './InlineError';
+import { PagedListItem } from './PagedListItem';
+import { QueryError, type QueryStatus } from './QueryError';
+import { QueryFallback } from './QueryFallback';
+import { useContentPadding } from './useContentPadding';
+import { useRefreshControl } from './useRefreshControl';
+
+interface PagedQueryStatus extends QueryStatus {
+    hasNextPage?: boolean;
+    isFetchingNextPage?: boolean;
+    isFetchNextPageError?: boolean;
+    fetchNextPage?: () => Promise<unknown>;
+}
+
+interface PagedListProps<Item> {
+    query: PagedQueryStatus;
+    /** Completes "We couldn't load …", for example "your history". */
+    subject: string;
+    items: readonly Item[];
+    getKey: (item: Item) => string;
+    renderItem: (item: Item) => ReactNode;
+    /** `rows` joins each section into one bordered card; `cards` only spaces the items. */
+    layout?: 'rows' | 'cards';
+    /** Consecutive items with the same title form a section under that caption. */
+    getSectionTitle?: (item: Item) => string;
+    header?: ReactNode;
+    footer?: ReactNode;
+    empty: ReactNode;
+    skeleton?: ReactNode;
+    /** Defaults to `query.refetch`. */
+    onRefresh?: () => Promise<unknown>;
+}
+
+// FlashList anchors the visible items by default, which would hide an item inserted at the top.
+const SCROLL_ANCHORING = { disabled: true };
+
+export function PagedList<Item>({
+    query,
+    subject,
+    items,
+    getKey,
+    renderItem,
+    layout = 'rows',
+    getSectionTitle,
+    header,
+    footer,
+    empty,
+    skeleton,
+    onRefresh = query.refetch,
+}: PagedListProps<Item>): ReactElement {
+    const { colors } = useTheme();
+    const padding = useContentPadding();
+    const refreshControl = useRefreshControl(onRefresh);
+
+    function renderListItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+        const sectionTitle = getSectionTitle?.(item);
+        const isOutsideSection = (neighbor: Item | undefined): boolean =>
+            neighbor === undefined || getSectionTitle?.(neighbor) !== sectionTitle;
+        return (
+            <PagedListItem
+                layout={layout}
+                sectionTitle={sectionTitle}
+                isSectionStart={isOutsideSection(items[index - 1])}
+                isSectionEnd={isOutsideSection(items[index + 1])}
+            >
+                {renderItem(item)}
+            </PagedListItem>
+        );
+    }
+
+    function loadNextPage(): void {
+        if (query.hasNextPage && !query.isFetchingNextPage) {
+            void query.fetchNextPage?.();
+        }
+    }
+
+    return (
+        <FlashList
+            tabIndex={0}
+            data={items}
+            keyExtractor={getKey}
+            renderItem={renderListItem}
+            onEndReached={loadNextPage}
+            onEndReachedThreshold={1}
+            refreshControl={refreshControl}
+            maintainVisibleContentPosition={SCROLL_ANCHORING}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            automaticallyAdjustKeyboardInsets
+            contentContainerStyle={padding}
+            ListHeaderComponent={
+                <View style={styles.stack}>
+                    {!query.isFetchNextPageError && <QueryError query={query} subject={subject} />}
+                    {header}
+                    {/* A last child, so that the gap below the header exists only when it has content. */}
+                    <View />
+                </View>
+            }
+            ListEmptyComponent={
+                query.data === undefined ? (
+                    <QueryFallback isError={query.isError} subject={subject} skeleton={skeleton} />
+                ) : (
+                    <View style={styles.empty}>{empty}</View>
+                )
+            }
+            ListFooterComponent={
+                <View style={styles.stack}>
+                    {query.isFetchingNextPage && (
+                        <ActivityIndicator aria-label="Loading more" color={colors.tertiaryText} />
+                    )}
+                    {query.isFetchNextPageError && !query.isFetchingNextPage && (
+                        <InlineError message="We couldn't load more." onRetry={loadNextPage} />
+                    )}
+                    {footer}
+                </View>
+            }
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    stack: { gap: spacing.md },
+    empty: { minHeight: 380 },
+});

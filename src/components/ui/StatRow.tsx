@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, type ForegroundColor } from '@/theme';
+import { Text } from './Text';
+
+interface StatRowProps {
+    stats: { label: string; value: string; color?: ForegroundColor }[];
+}
+
+export function StatRow({ stats }: StatRowProps): ReactElement {
+    return (
+        <View style={styles.row}>
+            {stats.map(({ label, value, color }) => (
+                <View key={label} accessible style={styles.stat}>
+                    <Text variant="stat" color={color} align="center">
+                        {value}
+                    </Text>
+                    <Text variant="caption" align="center">
+                        {label}
+                    </Text>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    stat: { flexGrow: 1, maxWidth: '100%' },
+});

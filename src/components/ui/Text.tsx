@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+    fontScaleLimits,
+    typography,
+    useTheme,
+    type ForegroundColor,
+    type TextVariant,
+} from '@/theme';
+
+interface TextProps extends NativeTextProps {
+    variant?: TextVariant;
+    color?: ForegroundColor;
+    align?: 'left' | 'center' | 'right';
+}
+
+const DEFAULT_COLORS: Partial<Record<TextVariant, ForegroundColor>> = {
+    link: 'accent',
+    secondary: 'secondary',
+    caption: 'tertiary',
+    overline: 'tertiary',
+};
+
+export function Text({
+    variant = 'body',
+    color = DEFAULT_COLORS[variant] ?? 'primary',
+    align,
+    style,
+    ...textProps
+}: TextProps): ReactElement {
+    const { foregrounds } = useTheme();
+    return (
+        <NativeText
+            maxFontSizeMultiplier={fontScaleLimits.content}
+            {...textProps}
+            style={[typography[variant], { color: foregrounds[color], textAlign: align }, style]}
+        />
+    );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { fontScaleLimits } from '@/theme';
+import { Text } from './Text';
+
+interface WordmarkProps {
+    isLarge?: boolean;
+}
+
+export function Wordmark({ isLarge = false }: WordmarkProps): ReactElement {
+    const textProps = {
+        variant: 'title',
+        maxFontSizeMultiplier: fontScaleLimits.bar,
+        style: isLarge && styles.large,
+    } as const;
+    return (
+        <Text {...textProps} role="heading" numberOfLines={1} adjustsFontSizeToFit>
+            Hand
+            <Text {...textProps} color="accent">
+                rail
+            </Text>
+        </Text>
+    );
+}
+
+const styles = StyleSheet.create({
+    large: { fontSize: 30, lineHeight: 38 },
+});
