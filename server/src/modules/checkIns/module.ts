@@ -1,3 +1,6 @@
 import type { FeatureModule } from '../featureModule.ts';
+import { getCheckInRoute, listCheckInsRoute, saveCheckInRoute } from './routes.ts';
 
-export const checkInsModule: FeatureModule = { routes: [] };
+export const checkInsModule: FeatureModule = {
+    routes: [saveCheckInRoute, listCheckInsRoute, getCheckInRoute],
+};

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { startTestServer } from './support/testServer.ts';
+import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
 const DAY_MS = 86_400_000;
