@@ -1,26 +1,44 @@
 import type { Services } from '@/services/types/services';
-import { createFakeAppState } from './fakeAppState';
-import { createFakeBiometrics } from './fakeBiometrics';
+import { createFakeAppState, type FakeAppState } from './fakeAppState';
+import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
 import { createFakeClipboard } from './fakeClipboard';
-import { createFakeClock } from './fakeClock';
+import { createFakeClock, type FakeClock } from './fakeClock';
 import { FakeDatePicker } from './FakeDatePicker';
-import { createFakeFiles } from './fakeFiles';
-import { createFakeLinks } from './fakeLinks';
-import { createFakeLocation } from './fakeLocation';
+import { createFakeFiles, type FakeFiles } from './fakeFiles';
+import { createFakeLinks, type FakeLinks } from './fakeLinks';
+import { createFakeLocation, type FakeLocation } from './fakeLocation';
 import { FakeMap } from './FakeMap';
 import {
     createFakeNetwork,
+    type FakeNetwork,
     createUnreachableSocket,
     wrapFetch,
     wrapSocketFactory,
 } from './fakeNetwork';
-import { createFakeNotifications } from './fakeNotifications';
-import { createFakePrivacyCover } from './fakePrivacyCover';
-import { createFakeStorage } from './fakeStorage';
+import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
+import { createFakePrivacyCover, type FakePrivacyCover } from './fakePrivacyCover';
+import { createFakeStorage, type FakeStorage } from './fakeStorage';
 import { createWebCryptoCipher } from './webCryptoCipher';
 
-function createControllableServices() {
-    return {
+/** One fake device. Mounting `App` again with the same object simulates a restart. */
+export interface FakeServices extends Services {
+    secureStorage: FakeStorage;
+    keyValueStorage: FakeStorage;
+    clock: FakeClock;
+    network: FakeNetwork;
+    appState: FakeAppState;
+    links: FakeLinks;
+    files: FakeFiles;
+    biometrics: FakeBiometrics;
+    privacyCover: FakePrivacyCover;
+    location: FakeLocation;
+    notifications: FakeNotifications;
+}
+
+export function createFakeServices<TOverrides extends Partial<Services> = object>(
+    overrides: TOverrides = {} as TOverrides,
+): FakeServices & TOverrides {
+    const defaults: FakeServices = {
         secureStorage: createFakeStorage(),
         keyValueStorage: createFakeStorage(),
         clock: createFakeClock(),
@@ -32,17 +50,6 @@ function createControllableServices() {
         privacyCover: createFakePrivacyCover(),
         location: createFakeLocation(),
         notifications: createFakeNotifications(),
-    };
-}
-
-/** One fake device. Mounting `App` again with the same object simulates a restart. */
-export type FakeServices = Services & ReturnType<typeof createControllableServices>;
-
-export function createFakeServices<TOverrides extends Partial<Services> = object>(
-    overrides: TOverrides = {} as TOverrides,
-): FakeServices & TOverrides {
-    const defaults: FakeServices = {
-        ...createControllableServices(),
         apiBaseUrl: 'http://localhost:4000',
         fetch: (request) => fetch(request),
         createSocket: createUnreachableSocket,

@@ -1,25 +1,28 @@
-import { infiniteQueryOptions, type InfiniteData, type QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import type { Page } from '@/api/types';
 
 type Cursor = string | undefined;
 
 export type PagedList<TItem> = InfiniteData<Page<TItem>, Cursor>;
 
-type PagedListOptions<TPage> = ReturnType<
-    typeof infiniteQueryOptions<TPage, Error, InfiniteData<TPage, Cursor>, QueryKey, Cursor>
->;
+interface PagedListOptions<TPage> {
+    queryKey: QueryKey;
+    queryFn: (context: { pageParam: Cursor }) => Promise<TPage>;
+    initialPageParam: Cursor;
+    getNextPageParam: (page: TPage) => Cursor | null;
+}
 
 /** Options for `useInfiniteQuery` and `prefetchInfiniteQuery` over an `{ items, nextCursor }` route. */
 export function createPagedListOptions<TPage extends Page<unknown>>(
     queryKey: QueryKey,
     fetchPage: (cursor: Cursor) => Promise<TPage>,
 ): PagedListOptions<TPage> {
-    return infiniteQueryOptions<TPage, Error, InfiniteData<TPage, Cursor>, QueryKey, Cursor>({
+    return {
         queryKey,
         queryFn: ({ pageParam }) => fetchPage(pageParam),
         initialPageParam: undefined,
         getNextPageParam: (page) => page.nextCursor,
-    });
+    };
 }
 
 export function getListItems<TItem>(list: InfiniteData<Page<TItem>, unknown> | undefined): TItem[] {

@@ -94,9 +94,8 @@ export async function startSessionManager(services: Services): Promise<SessionMa
         if (!session || !activeCredentials) {
             return;
         }
-        if (signOutReason === null) {
-            await credentialStore.addPendingLogout(activeCredentials);
-        }
+        // After a 401 too: if a kill interrupts an erasure, the logout's own 401 completes it.
+        await credentialStore.addPendingLogout(activeCredentials);
         activeCredentials = null;
         store.setState({ session: null, currentUser: null, signOutReason });
         try {
