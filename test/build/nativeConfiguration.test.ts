@@ -1,4 +1,4 @@
-import { runExpoCommand } from './runExpoCommand';
+import { runExpoCommand } from '../support/runExpoCommand';
 
 interface ManifestElement {
     $: Record<string, string>;

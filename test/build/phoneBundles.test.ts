@@ -1,7 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { runExpoCommand } from './runExpoCommand';
+import { runExpoCommand } from '../support/runExpoCommand';
 
 const EXPORT_TIMEOUT_MS = 900_000;
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';

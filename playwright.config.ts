@@ -1,0 +1,54 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium } from './test/browser/support/findChromium';
+import type { BrowserOptions } from './test/browser/support/fixtures';
+
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const LARGE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+const SCENARIO_FILES = 'scenarios/*.scenarios.ts';
+
+// Playwright empties its output directory, so concurrent runs need one each. Workers inherit it.
+process.env.BROWSER_OUTPUT_DIRECTORY ??= `test-results/${process.pid}`;
+
+export default defineConfig<BrowserOptions>({
+    testDir: 'test/browser',
+    outputDir: process.env.BROWSER_OUTPUT_DIRECTORY,
+    globalSetup: './test/browser/support/servePreview.ts',
+    forbidOnly: Boolean(process.env.CI),
+    fullyParallel: true,
+    timeout: 90_000,
+    expect: { timeout: 15_000 },
+    reporter: 'list',
+    use: {
+        viewport: LARGE_VIEWPORT,
+        locale: 'en-US',
+        timezoneId: 'America/New_York',
+        actionTimeout: 15_000,
+        screenshot: 'only-on-failure',
+        contextOptions: { reducedMotion: 'reduce' },
+        launchOptions: {
+            executablePath: findChromium(),
+            args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+        },
+    },
+    projects: [
+        { name: 'flows', testMatch: '*.spec.ts' },
+        ...COLOR_SCHEMES.map((colorScheme) => ({
+            name: `accessibility-${colorScheme}`,
+            testMatch: SCENARIO_FILES,
+            use: { colorScheme, scenarioOutput: 'accessibility' as const },
+        })),
+        ...COLOR_SCHEMES.flatMap((colorScheme) =>
+            [LARGE_VIEWPORT, SMALL_VIEWPORT].map((viewport) => ({
+                name: `screenshots-${colorScheme}-${viewport.width}`,
+                testMatch: SCENARIO_FILES,
+                use: {
+                    colorScheme,
+                    viewport,
+                    deviceScaleFactor: 2,
+                    scenarioOutput: 'screenshot' as const,
+                },
+            })),
+        ),
+    ],
+});

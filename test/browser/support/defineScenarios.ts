@@ -1,0 +1,95 @@
+import path from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import type { TestServer } from '../../support/TestServer';
+import { test } from './fixtures';
+import type { PreviewApp } from './PreviewApp';
+
+const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Every path except `/me`, without which the app shows no signed-in screen. */
+const SCREEN_DATA_PATTERN = /^(?!\/me$)/;
+
+interface ScenarioContext {
+    page: Page;
+    app: PreviewApp;
+    server: TestServer;
+}
+
+interface Scenario {
+    name: string;
+    /** A demo login, such as `jordan`. For empty states, use `noah` or `pat`. Omit to sign out. */
+    login?: string;
+    link?: string;
+    /** `loading` and `error` apply from launch. `offline` applies after launch, before `steps`. */
+    state?: 'offline' | 'loading' | 'error';
+    /** The API paths that `loading` or `error` applies to. */
+    pathPattern?: RegExp;
+    /** Overrides the viewport's height, to capture a long screen whole. */
+    height?: number;
+    /** Runs before launch. */
+    arrange?(context: ScenarioContext): Promise<unknown>;
+    steps?(context: ScenarioContext): Promise<unknown>;
+}
+
+async function playScenario(scenario: Scenario, context: ScenarioContext): Promise<void> {
+    const { page, app, server } = context;
+    const { login, link, state, height, pathPattern = SCREEN_DATA_PATTERN } = scenario;
+    if (height) {
+        await page.setViewportSize({ width: page.viewportSize()!.width, height });
+    }
+    await scenario.arrange?.(context);
+    if (state === 'loading') {
+        await app.holdRequests(pathPattern);
+    } else if (state === 'error') {
+        await app.failRequests(pathPattern);
+    }
+    await app.launch({ user: login ? await server.signInDemoUser(login) : undefined, link });
+    if (state === 'offline') {
+        await app.setOnline(false);
+    }
+    await scenario.steps?.(context);
+    if (state === 'error') {
+        await expect(page.getByRole('button', { name: /Retry/ }).first()).toBeVisible();
+    }
+    await app.waitUntilIdle();
+}
+
+async function listAccessibilityViolations(page: Page): Promise<string[]> {
+    const { violations } = await new AxeBuilder({ page })
+        .withTags(WCAG_TAGS)
+        // A phone scrolls by touch and by screen-reader gestures, not by keyboard focus.
+        .disableRules('scrollable-region-focusable')
+        .setLegacyMode()
+        .analyze();
+    return violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
+    );
+}
+
+/** Each scenario yields a screenshot under `npm run screenshots`, and an axe scan under `npm test`. */
+export function defineScenarios(featureName: string, scenarios: Scenario[]): void {
+    for (const scenario of scenarios) {
+        test(`${featureName}/${scenario.name}`, async ({
+            page,
+            app,
+            server,
+            scenarioOutput,
+            colorScheme,
+            viewport,
+        }) => {
+            await playScenario(scenario, { page, app, server });
+
+            if (scenarioOutput === 'screenshot') {
+                const fileName = `${scenario.name}.${colorScheme}.${viewport?.width}.png`;
+                await page.screenshot({
+                    path: path.join(SCREENSHOT_DIRECTORY, featureName, fileName),
+                    animations: 'disabled',
+                });
+            } else {
+                expect(await listAccessibilityViolations(page)).toEqual([]);
+            }
+        });
+    }
+}

@@ -1,0 +1,47 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { TestServer } from '../../support/TestServer';
+import { PreviewApp } from './PreviewApp';
+
+const SERVER_START_TIMEOUT_MS = 120_000;
+
+export interface BrowserOptions {
+    scenarioOutput: 'screenshot' | 'accessibility';
+}
+
+interface TestFixtures {
+    /** Holds fresh demo data at the start of each test. */
+    server: TestServer;
+    app: PreviewApp;
+    /** Another phone, for a test with two users. */
+    secondApp: PreviewApp;
+}
+
+export const test = baseTest.extend<BrowserOptions & TestFixtures, { workerServer: TestServer }>({
+    scenarioOutput: ['accessibility', { option: true }],
+    workerServer: [
+        // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+        async ({}, use) => {
+            const server = new TestServer();
+            await server.start();
+            await use(server);
+            await server.stop();
+        },
+        { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
+    ],
+    server: async ({ workerServer }, use) => {
+        await workerServer.reset({ hasDemoData: true });
+        await use(workerServer);
+    },
+    app: async ({ page, server }, use) => {
+        const app = new PreviewApp(page, server);
+        await use(app);
+        expect(app.pageErrors).toEqual([]);
+    },
+    secondApp: async ({ browser, server }, use) => {
+        const context = await browser.newContext();
+        const app = new PreviewApp(await context.newPage(), server);
+        await use(app);
+        await context.close();
+        expect(app.pageErrors).toEqual([]);
+    },
+});
