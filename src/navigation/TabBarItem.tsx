@@ -4,7 +4,7 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { fontScaleLimits, iconSizes, spacing } from '@/theme';
+import { fontScaleLimits, iconSizes, spacing, useIsCompactLayout } from '@/theme';
 import type { TabParamList } from './types';
 
 interface TabBarItemProps {
@@ -31,6 +31,7 @@ export function TabBarItem({
     isSelected,
     onPress,
 }: TabBarItemProps): ReactElement {
+    const isCompact = useIsCompactLayout();
     const color = isSelected ? 'accent' : 'tertiary';
     const badgeNoun = name === 'Alerts' ? 'open' : 'unread';
     return (
@@ -54,6 +55,7 @@ export function TabBarItem({
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                style={isCompact && styles.compactLabel}
                 maxFontSizeMultiplier={fontScaleLimits.bar}
             >
                 {name}
@@ -64,5 +66,6 @@ export function TabBarItem({
 
 const styles = StyleSheet.create({
     item: { flex: 1, alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
+    compactLabel: { fontSize: 11, letterSpacing: -0.2 },
     badge: { position: 'absolute', top: -spacing.xs, left: spacing.lg },
 });

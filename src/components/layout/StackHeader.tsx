@@ -33,6 +33,7 @@ export function StackHeader({
             <Text
                 variant="header"
                 role="heading"
+                aria-level={1}
                 align="center"
                 numberOfLines={1}
                 maxFontSizeMultiplier={fontScaleLimits.bar}

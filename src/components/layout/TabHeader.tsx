@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { Wordmark } from '@/components/ui/Wordmark';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { fontScaleLimits, sizes, spacing } from '@/theme';
+import { fontScaleLimits, sizes, spacing, useIsCompactLayout } from '@/theme';
 
 interface TabHeaderProps {
     /** The wordmark shows when it is omitted. */
@@ -18,13 +18,15 @@ interface TabHeaderProps {
 export function TabHeader({ title }: TabHeaderProps): ReactElement {
     const navigation = useNavigation();
     const { user } = useCurrentUser();
+    const isCompact = useIsCompactLayout();
     return (
         <View style={styles.header}>
             <View style={styles.title}>
                 {title ? (
                     <Text
-                        variant="title"
+                        variant={isCompact ? 'heading' : 'title'}
                         role="heading"
+                        aria-level={1}
                         numberOfLines={1}
                         adjustsFontSizeToFit
                         maxFontSizeMultiplier={fontScaleLimits.bar}

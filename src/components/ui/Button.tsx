@@ -71,7 +71,7 @@ export function Button({
     );
 }
 
-const useStyles = createThemedStyles(({ colors, tints }) => ({
+const useStyles = createThemedStyles(({ colors, tints, isDark }) => ({
     button: {
         flexDirection: 'row',
         alignItems: 'center',
@@ -84,7 +84,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     compact: { paddingHorizontal: spacing.lg },
     primary: { backgroundColor: colors.buttonFill },
     secondary: { backgroundColor: colors.elevatedBackground },
-    surface: { backgroundColor: colors.cardBackground },
+    surface: { backgroundColor: isDark ? colors.screenBackground : colors.cardBackground },
     destructive: { backgroundColor: tints.error },
     loading: { opacity: 0.85 },
     label: { flexShrink: 1 },

@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '@/services/ServicesContext';
+import { formatLongDate } from '@/utils/dateFormat';
 import { FieldButton } from './FieldButton';
 import { FieldFrame } from './FieldFrame';
 import { LinkButton } from './LinkButton';
@@ -55,7 +54,7 @@ export function DateField({
         <FieldFrame label={label} hint={hint} error={error}>
             <FieldButton
                 label={label}
-                valueText={value ? format(parseISO(value), 'EEE, MMMM d, yyyy') : undefined}
+                valueText={value ? formatLongDate(value) : undefined}
                 placeholder={placeholder}
                 icon="calendar-outline"
                 isExpanded={isOpen}

@@ -1,6 +1,6 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, useTheme } from '@/theme';
 import { InlineError } from './InlineError';
 import { PagedListItem } from './PagedListItem';
@@ -53,6 +53,7 @@ export function PagedList<Item>({
     onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
     const { colors } = useTheme();
+    const { height: windowHeight } = useWindowDimensions();
     const padding = useContentPadding();
     const refreshControl = useRefreshControl(onRefresh);
 
@@ -104,7 +105,7 @@ export function PagedList<Item>({
                 query.data === undefined ? (
                     <QueryFallback isError={query.isError} subject={subject} skeleton={skeleton} />
                 ) : (
-                    <View style={styles.empty}>{empty}</View>
+                    <View style={{ minHeight: windowHeight / 2 }}>{empty}</View>
                 )
             }
             ListFooterComponent={
@@ -124,5 +125,4 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
     stack: { gap: spacing.md },
-    empty: { minHeight: 380 },
 });

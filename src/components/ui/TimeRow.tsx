@@ -1,9 +1,8 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme';
+import { formatTimeOfDay } from '@/utils/dateFormat';
 import type { IconName } from './Icon';
 import { Row } from './Row';
 
@@ -23,7 +22,7 @@ export function TimeRow({ title, icon, value, onChange }: TimeRowProps): ReactEl
             <Row
                 title={title}
                 icon={icon}
-                value={format(parseISO(`2000-01-01T${value}`), 'h:mm a')}
+                value={formatTimeOfDay(value)}
                 onPress={() => setIsOpen(!isOpen)}
             />
             {isOpen && (

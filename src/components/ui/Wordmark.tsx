@@ -14,7 +14,7 @@ export function Wordmark({ isLarge = false }: WordmarkProps): ReactElement {
         style: isLarge && styles.large,
     } as const;
     return (
-        <Text {...textProps} role="heading" numberOfLines={1} adjustsFontSizeToFit>
+        <Text {...textProps} role="heading" aria-level={1} numberOfLines={1} adjustsFontSizeToFit>
             Hand
             <Text {...textProps} color="accent">
                 rail
