@@ -12,13 +12,20 @@ CREATE TABLE notifications (
     member_id uuid,
     -- The check-in, goal or alert that a tap opens.
     subject_id uuid,
+    -- The staff member who caused it. NULL for a member's own action, a job or an erased account.
+    actor_id uuid,
     created_at timestamptz(3) NOT NULL,
     read_at timestamptz(3),
     FOREIGN KEY (org_id, user_id) REFERENCES users (org_id, id) ON DELETE CASCADE,
-    FOREIGN KEY (org_id, member_id) REFERENCES users (org_id, id) ON DELETE CASCADE
+    FOREIGN KEY (org_id, member_id) REFERENCES users (org_id, id) ON DELETE CASCADE,
+    FOREIGN KEY (org_id, actor_id) REFERENCES users (org_id, id) ON DELETE SET NULL (actor_id)
 );
 CREATE INDEX ON notifications (user_id, created_at DESC, id DESC);
+CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (member_id);
+CREATE INDEX ON notifications (actor_id) WHERE actor_id IS NOT NULL;
+CREATE UNIQUE INDEX notifications_unread_message_key ON notifications (user_id, member_id)
+    WHERE kind = 'message' AND read_at IS NULL;
 
 -- A user without a row has the column defaults.
 CREATE TABLE notification_prefs (
@@ -52,10 +59,30 @@ GRANT SELECT, INSERT, UPDATE ON notification_prefs TO handrail_app;
 CREATE POLICY access_own ON notification_prefs USING (user_id = (SELECT get_caller_id()));
 
 ALTER TABLE device_tokens ENABLE ROW LEVEL SECURITY;
-GRANT SELECT, INSERT, UPDATE, DELETE ON device_tokens TO handrail_app;
+GRANT SELECT ON device_tokens TO handrail_app;
 CREATE POLICY access_own ON device_tokens USING (user_id = (SELECT get_caller_id()));
 
+-- Gives device_token to the caller's session caller_session_id. A token identifies a phone, so it
+-- is taken from the session that held it, which can be another user's.
+CREATE FUNCTION register_device_token(
+    caller_session_id uuid, device_token text, token_platform device_platform
+) RETURNS void LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    -- ON CONFLICT handles one unique constraint; this lock serializes writes to the other.
+    PERFORM FROM sessions WHERE id = caller_session_id AND user_id = get_caller_id()
+        FOR NO KEY UPDATE;
+    IF NOT FOUND THEN
+        RETURN;
+    END IF;
+    DELETE FROM device_tokens WHERE session_id = caller_session_id AND token <> device_token;
+    INSERT INTO device_tokens (session_id, user_id, token, platform)
+    VALUES (caller_session_id, get_caller_id(), device_token, token_platform)
+    ON CONFLICT (token) DO UPDATE
+        SET session_id = excluded.session_id, user_id = excluded.user_id, platform = excluded.platform;
+END $$;
+
 -- Adds a notification, and a push job, for each active user in recipient_ids except the caller.
+-- A conversation has one unread notification a user, which each new message renews.
 CREATE FUNCTION create_notifications(
     recipient_ids uuid[],
     notification_kind notification_kind,
@@ -67,12 +94,22 @@ DECLARE
     notification_id uuid;
 BEGIN
     FOR notification_id IN
-        INSERT INTO notifications (org_id, user_id, kind, member_id, subject_id, created_at)
-        SELECT org_id, id, notification_kind, target_member_id, target_subject_id, creation_time
+        INSERT INTO notifications (org_id, user_id, kind, member_id, subject_id, actor_id, created_at)
+        SELECT org_id, id, notification_kind, target_member_id, target_subject_id,
+            nullif(get_caller_id(), target_member_id), creation_time
         FROM users
         WHERE id = ANY (recipient_ids) AND status = 'active' AND id IS DISTINCT FROM get_caller_id()
+        -- Concurrent calls lock the rows that they renew in the same order.
+        ORDER BY id
+        ON CONFLICT (user_id, member_id) WHERE kind = 'message' AND read_at IS NULL
+            DO UPDATE SET created_at = excluded.created_at, actor_id = excluded.actor_id
         RETURNING id
     LOOP
-        PERFORM enqueue_job('send_push', json_build_object('notificationId', notification_id));
+        -- A higher priority runs later, so that midnight's batch delays no support alert.
+        PERFORM graphile_worker.add_job(
+            'send_push',
+            json_build_object('notificationId', notification_id),
+            priority => CASE notification_kind WHEN 'missed_checkin' THEN 1 ELSE 0 END
+        );
     END LOOP;
 END $$;

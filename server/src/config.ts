@@ -37,6 +37,8 @@ export const configSchema = databaseConfigSchema.extend({
     PUSH_RELAY_URL: z
         .url({ protocol: /^https?$/, error: 'must be an http or https address' })
         .optional(),
+    PUSH_RELAY_TOKEN: z.string().optional(),
+    PUSH_IOS_BUNDLE_ID: z.string().default('app.handrail.mobile'),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
