@@ -64,3 +64,17 @@ CREATE POLICY select_in_scope ON conversation_reads FOR SELECT USING (
 CREATE POLICY write_as_reader ON conversation_reads USING (
     reader_id = (SELECT get_caller_id()) AND EXISTS (SELECT FROM users WHERE users.id = member_id)
 );
+
+-- The delay lets a recipient who has the thread open read the message first, and the job key folds
+-- a burst of messages into one notification. run_at is on the queue's clock, not the domain's.
+CREATE FUNCTION schedule_message_notifications(target_member_id uuid) RETURNS void
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    PERFORM graphile_worker.add_job(
+        'notify_unread_messages',
+        json_build_object('memberId', target_member_id),
+        run_at => now() + interval '2 seconds',
+        job_key => 'notify_unread_messages:' || target_member_id,
+        job_key_mode => 'preserve_run_at'
+    );
+END $$;
