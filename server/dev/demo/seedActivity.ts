@@ -91,12 +91,14 @@ async function seedAdministration({ db, orgId, getTime, getUserId }: DemoContext
             {
                 ...change,
                 action: 'invite_created',
+                details: JSON.stringify({ role: 'member' }),
                 targetUserId: getUserId('casey'),
                 createdAt: getTime(2, 10),
             },
             {
                 ...change,
                 action: 'invite_created',
+                details: JSON.stringify({ role: 'member' }),
                 targetUserId: getUserId('noah'),
                 createdAt: getTime(3, 14.2),
             },
@@ -109,6 +111,7 @@ async function seedAdministration({ db, orgId, getTime, getUserId }: DemoContext
             {
                 ...change,
                 action: 'coach_changed',
+                relatedUserId: getUserId('luis'),
                 targetUserId: getUserId('omar'),
                 createdAt: getTime(9, 11),
             },
@@ -119,6 +122,15 @@ async function seedAdministration({ db, orgId, getTime, getUserId }: DemoContext
                 createdAt: getTime(95, 16.4),
             },
         ])
+        .execute();
+    await db
+        .insertInto('pastActivePeriods')
+        .values({
+            orgId,
+            userId: getUserId('riley'),
+            startedAt: getTime(150, 6),
+            endedAt: getTime(95, 16.4),
+        })
         .execute();
     await db
         .insertInto('deletionRequests')

@@ -91,6 +91,8 @@ export async function seedPeople(db: Database, now: Date, timezone: string): Pro
                 name: 'Riverside Recovery',
                 timezone,
                 placeCheckinEnabled: true,
+                // seedAlerts inserts the alerts for the dates up to this one.
+                missedCheckInsEvaluatedThrough: calendar.getDate(1),
                 programPhone: '(212) 555-0134',
                 createdAt: getTime(PROGRAM_AGE_DAYS, 6),
             },
