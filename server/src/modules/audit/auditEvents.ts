@@ -7,6 +7,7 @@ export const AUDIT_ACTIONS = [
     'people_imported',
     'role_changed',
     'coach_changed',
+    'members_handed_over',
     'house_changed',
     'user_deactivated',
     'user_reactivated',
@@ -22,6 +23,8 @@ export const AUDIT_ACTIONS = [
 interface AuditEvent {
     action: (typeof AUDIT_ACTIONS)[number];
     targetUserId?: string;
+    /** The new coach of coach_changed and members_handed_over. */
+    relatedUserId?: string | null;
     /** Must hold no user's id, name or email: erasure does not search it. */
     details?: Record<string, string | number | boolean | string[] | null>;
 }
@@ -29,7 +32,7 @@ interface AuditEvent {
 /** Records an administrator's change in the transaction that makes it. */
 export async function recordAuditEvent(
     { db, caller, now }: SessionContext,
-    { action, targetUserId, details = {} }: AuditEvent,
+    { action, targetUserId, relatedUserId, details = {} }: AuditEvent,
 ): Promise<void> {
     await db
         .insertInto('auditEvents')
@@ -38,6 +41,7 @@ export async function recordAuditEvent(
             actorId: caller.userId,
             action,
             targetUserId,
+            relatedUserId,
             details: JSON.stringify(details),
             createdAt: now,
         })

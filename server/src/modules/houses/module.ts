@@ -1,23 +1,13 @@
 import { sql } from 'kysely';
-import { isConstraintViolation } from '../../db/errors.ts';
 import { createPageSchema } from '../../http/pagination.ts';
-import { ProblemError } from '../../http/problem.ts';
 import { ADMIN_ROLES, STAFF_ROLES } from '../../http/roles.ts';
 import { defineRoute } from '../../http/route.ts';
 import { recordAuditEvent } from '../audit/auditEvents.ts';
 import type { FeatureModule } from '../featureModule.ts';
+import { lockAdministration } from '../people/queries.ts';
+import { rethrowHouseConflict } from './conflicts.ts';
 import { getHouse, selectHouses } from './queries.ts';
 import { houseBodySchema, houseParamsSchema, houseSchema } from './schemas.ts';
-
-function rethrowAsProblem(error: unknown): never {
-    if (isConstraintViolation(error, 'houses_name_key')) {
-        throw new ProblemError(409, 'house_name_taken', 'Another house already has this name.');
-    }
-    if (isConstraintViolation(error, 'users_house_fkey')) {
-        throw new ProblemError(409, 'house_not_empty', 'The house has invited or active users.');
-    }
-    throw error;
-}
 
 const listHouses = defineRoute({
     operationId: 'listHouses',
@@ -50,7 +40,7 @@ const createHouse = defineRoute({
             .values({ orgId: caller.orgId, name: body.name })
             .returning(['id', 'name'])
             .executeTakeFirstOrThrow()
-            .catch(rethrowAsProblem);
+            .catch(rethrowHouseConflict);
         await recordAuditEvent(context, {
             action: 'house_created',
             details: { houseName: house.name },
@@ -77,7 +67,7 @@ const renameHouse = defineRoute({
                 .set({ name: body.name })
                 .where('id', '=', house.id)
                 .execute()
-                .catch(rethrowAsProblem);
+                .catch(rethrowHouseConflict);
             await recordAuditEvent(context, {
                 action: 'house_renamed',
                 details: { houseName: body.name, previousHouseName: house.name },
@@ -96,6 +86,8 @@ const deleteHouse = defineRoute({
     params: houseParamsSchema,
     async handler(context) {
         const { db, params } = context;
+        // An import resolves house names under the same lock.
+        await lockAdministration(context);
         const house = await getHouse(db, params.houseId);
         await db
             .updateTable('users')
@@ -103,7 +95,11 @@ const deleteHouse = defineRoute({
             .where('houseId', '=', house.id)
             .where('status', '=', 'deactivated')
             .execute();
-        await db.deleteFrom('houses').where('id', '=', house.id).execute().catch(rethrowAsProblem);
+        await db
+            .deleteFrom('houses')
+            .where('id', '=', house.id)
+            .execute()
+            .catch(rethrowHouseConflict);
         await recordAuditEvent(context, {
             action: 'house_deleted',
             details: { houseName: house.name },
