@@ -1,3 +1,4 @@
 import type { FeatureModule } from '../featureModule.ts';
+import { getMemberRoute, listMembersRoute } from './routes.ts';
 
-export const rosterModule: FeatureModule = { routes: [] };
+export const rosterModule: FeatureModule = { routes: [listMembersRoute, getMemberRoute] };
