@@ -51,3 +51,19 @@ CREATE POLICY deny_all ON password_reset_tokens USING (false);
 
 ALTER TABLE rate_limits ENABLE ROW LEVEL SECURITY;
 CREATE POLICY deny_all ON rate_limits USING (false);
+
+-- A reset link stops working once the password changes, or the email to which it was sent.
+CREATE FUNCTION revoke_password_resets() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+    IF TG_TABLE_NAME = 'users' THEN
+        DELETE FROM password_reset_tokens WHERE user_id = NEW.id;
+    ELSE
+        DELETE FROM password_reset_tokens WHERE user_id = NEW.user_id;
+    END IF;
+    RETURN NULL;
+END $$;
+CREATE TRIGGER revoke_password_resets AFTER UPDATE OF email ON users
+    FOR EACH ROW EXECUTE FUNCTION revoke_password_resets();
+CREATE TRIGGER revoke_password_resets AFTER UPDATE OF password_hash ON credentials
+    FOR EACH ROW EXECUTE FUNCTION revoke_password_resets();

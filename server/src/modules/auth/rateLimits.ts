@@ -18,7 +18,7 @@ export const RATE_LIMITS = {
 
 type RateLimitName = keyof typeof RATE_LIMITS;
 
-export interface Counter {
+interface Counter {
     limitName: RateLimitName;
     /** The email, user id or address that is counted. Only its hash is stored. */
     subject: string;
@@ -61,13 +61,17 @@ async function assertBelowLimits(ownerPool: pg.Pool, counters: Counter[]): Promi
     }
 }
 
-/** Increments each counter atomically, and throws a 429 at the first that passes its limit. */
+/** Increments each counter atomically, then throws a 429 if any has passed its limit. */
 export async function countAttempt(ownerPool: pg.Pool, counters: Counter[]): Promise<void> {
+    let exceededState: RateLimiterRes | undefined;
     for (const { limitName, subject } of counters) {
         const state = await createLimiter(ownerPool, limitName).penalty(hashToken(subject));
         if (state.consumedPoints > RATE_LIMITS[limitName].points) {
-            throw createThrottledError(state);
+            exceededState = state;
         }
+    }
+    if (exceededState !== undefined) {
+        throw createThrottledError(exceededState);
     }
 }
 
