@@ -1,5 +1,9 @@
 import type { Services } from '@/services/types/services';
+import { createLockStorage } from '../lock/lockStorage';
 
 export async function clearLockData(services: Services): Promise<void> {
-    await services.privacyCover.disable();
+    await Promise.all([
+        createLockStorage(services).removeVerifier(),
+        services.privacyCover.disable(),
+    ]);
 }
