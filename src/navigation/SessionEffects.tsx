@@ -1,3 +1,4 @@
+import { useHelpNumberPersistence } from '@/hooks/session/useHelpNumberPersistence';
 import { useNotificationEffects } from '@/hooks/session/useNotificationEffects';
 import { usePlaceTracking } from '@/hooks/session/usePlaceTracking';
 import { useRealtimeConnection } from '@/hooks/session/useRealtimeConnection';
@@ -7,5 +8,6 @@ export function SessionEffects(): null {
     useRealtimeConnection();
     useNotificationEffects();
     usePlaceTracking();
+    useHelpNumberPersistence();
     return null;
 }

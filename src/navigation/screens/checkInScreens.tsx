@@ -1,3 +1,6 @@
-import type { FeatureScreens } from '../stack';
+import { HelpScreen } from '@/screens/HelpScreen';
+import { Stack, type FeatureScreens } from '../stack';
 
-export const checkInScreens: FeatureScreens = {};
+const helpScreen = <Stack.Screen name="Help" component={HelpScreen} />;
+
+export const checkInScreens: FeatureScreens = { signedOut: helpScreen, signedIn: helpScreen };

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { MoodFace } from '@/components/ui/MoodFace';
+import { Pill } from '@/components/ui/Pill';
+import { RowFrame } from '@/components/ui/RowFrame';
+import { Text } from '@/components/ui/Text';
+import type { CheckInItem } from '@/hooks/queries/useCheckIns';
+import { iconSizes, spacing } from '@/theme';
+import { describeScores, formatScores } from '@/utils/checkIns';
+import { formatWeekdayDate } from '@/utils/dateFormat';
+import { formatCount } from '@/utils/text';
+
+interface CheckInRowProps {
+    checkIn: CheckInItem;
+    today: string;
+    onPress: () => void;
+}
+
+/** Not `SyncStatus`, which would announce a change whenever the list recycles the row. */
+const SYNC_PILLS = {
+    pending: { label: 'Waiting to sync', tone: 'warning', icon: 'time-outline' },
+    failed: { label: 'Not synced', tone: 'error', icon: 'alert-circle' },
+    synced: undefined,
+} as const;
+
+export function CheckInRow({ checkIn, today, onPress }: CheckInRowProps): ReactElement {
+    const { kind, localDate, commentCount } = checkIn;
+    const title = localDate === today ? 'Today' : formatWeekdayDate(localDate, today);
+    const syncPill = SYNC_PILLS[checkIn.syncState];
+    const label = [
+        title,
+        `${kind} check-in`,
+        describeScores(checkIn),
+        commentCount > 0 && formatCount(commentCount, 'comment'),
+        syncPill?.label,
+    ];
+
+    return (
+        <RowFrame label={label.filter(Boolean).join(', ')} onPress={onPress}>
+            <MoodFace mood={checkIn.mood} />
+            <View style={styles.text}>
+                <Text variant="cardTitle">{title}</Text>
+                <Text variant="secondary">
+                    {kind === 'weekly'
+                        ? `Weekly · ${formatScores(checkIn)}`
+                        : formatScores(checkIn)}
+                </Text>
+                {syncPill && <Pill {...syncPill} style={styles.syncPill} />}
+            </View>
+            {commentCount > 0 && <Pill tone="accent" icon="chatbubble" label={`${commentCount}`} />}
+            <Icon name="chevron-forward" size={iconSizes.sm} color="tertiary" />
+        </RowFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    text: { flex: 1 },
+    syncPill: { marginTop: spacing.xs },
+});

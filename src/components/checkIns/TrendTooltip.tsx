@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text } from '@/components/ui/Text';
+import { fontScaleLimits, getMoodLabel } from '@/theme';
+import type { CheckInDay } from '@/utils/checkInTrend';
+import { formatRelativeDay } from '@/utils/dateFormat';
+
+interface TrendTooltipProps {
+    day: CheckInDay;
+    today: string;
+}
+
+const TEXT_PROPS = {
+    variant: 'captionStrong',
+    maxFontSizeMultiplier: fontScaleLimits.bar,
+} as const;
+
+export function TrendTooltip({
+    day: { localDate, checkIn },
+    today,
+}: TrendTooltipProps): ReactElement {
+    return (
+        <>
+            <Text {...TEXT_PROPS}>{formatRelativeDay(localDate, today)}</Text>
+            {checkIn ? (
+                <>
+                    <Text {...TEXT_PROPS} color="accent">
+                        {`Mood ${checkIn.mood} · ${getMoodLabel(checkIn.mood)}`}
+                    </Text>
+                    <Text {...TEXT_PROPS} color="warning">{`Cravings ${checkIn.craving}`}</Text>
+                    <Text {...TEXT_PROPS} color="secondary">{`Sleep ${checkIn.sleepHours} h`}</Text>
+                </>
+            ) : (
+                <Text {...TEXT_PROPS} color="secondary">
+                    No check-in
+                </Text>
+            )}
+        </>
+    );
+}
