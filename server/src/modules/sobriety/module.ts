@@ -1,3 +1,6 @@
 import type { FeatureModule } from '../featureModule.ts';
+import { listSobrietyPeriodsRoute, saveSobrietyPeriodRoute } from './routes.ts';
 
-export const sobrietyModule: FeatureModule = { routes: [] };
+export const sobrietyModule: FeatureModule = {
+    routes: [listSobrietyPeriodsRoute, saveSobrietyPeriodRoute],
+};
