@@ -22,7 +22,10 @@ const ROLE_LABELS: Record<UserRole, string[]> = {
 export type Column = keyof typeof COLUMN_LABELS;
 
 function normalizeLabel(label: string): string {
-    return label.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+    return label
+        .normalize('NFKC')
+        .toLowerCase()
+        .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 function findKeyByLabel<Key extends string>(

@@ -45,10 +45,12 @@ function decodeText(bytes: Buffer): string {
 }
 
 function normalizeCell(cell: string): string {
-    // U+200B, U+200E and the like come along invisibly when an address is pasted.
+    // U+200B, U+200E and the like come along invisibly when an address is pasted. A control
+    // character becomes U+FFFD, for which the row is reported as garbled.
     return cell
         .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
-        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .replace(/\s+/g, ' ')
+        .replace(/\p{Cc}/gu, '\ufffd')
         .trim()
         .normalize('NFC');
 }
@@ -127,7 +129,11 @@ export function parsePeopleFile(bytes: Buffer): PeopleFile {
     }).entries()) {
         const values = record.map(normalizeCell);
         const isHeaderRepeated = values[emailIndex] === header.cells[emailIndex];
-        if (rowIndex <= header.rowIndex || isHeaderRepeated || !values.some(Boolean)) {
+        // A row of only ignored cells, such as a prefilled row number, names no person.
+        const isBlank = !values.some((value, index) =>
+            columns[index] ? value : value.includes('@'),
+        );
+        if (rowIndex <= header.rowIndex || isHeaderRepeated || isBlank) {
             continue;
         }
         if (rows.length === MAX_ROW_COUNT) {
