@@ -11,6 +11,8 @@ CREATE TABLE alerts (
     note text,
     created_at timestamptz(3) NOT NULL,
     last_occurred_at timestamptz(3) NOT NULL,
+    -- The first acknowledgement or resolution by staff. Unlike acknowledged_at, it survives a reopening.
+    first_responded_at timestamptz(3),
     acknowledged_by_id uuid,
     acknowledged_at timestamptz(3),
     resolved_by_id uuid,
@@ -27,6 +29,7 @@ CREATE TABLE alerts (
 CREATE UNIQUE INDEX alerts_unresolved_key ON alerts (member_id, type) WHERE status <> 'resolved';
 CREATE INDEX ON alerts (org_id, type, last_occurred_at DESC, id DESC) WHERE status <> 'resolved';
 CREATE INDEX ON alerts (org_id, resolved_at DESC, id DESC) WHERE status = 'resolved';
+CREATE INDEX ON alerts (org_id, created_at);
 CREATE INDEX ON alerts (acknowledged_by_id) WHERE acknowledged_by_id IS NOT NULL;
 CREATE INDEX ON alerts (resolved_by_id) WHERE resolved_by_id IS NOT NULL;
 
@@ -50,8 +53,9 @@ CREATE INDEX ON alert_occurrences (alert_id, created_at);
 CREATE INDEX ON alert_occurrences (member_id, check_in_id);
 
 ALTER TABLE alerts ENABLE ROW LEVEL SECURITY;
-GRANT SELECT, UPDATE (status, note, acknowledged_by_id, acknowledged_at, resolved_by_id, resolved_at)
-    ON alerts TO handrail_app;
+GRANT SELECT, UPDATE (
+    status, note, first_responded_at, acknowledged_by_id, acknowledged_at, resolved_by_id, resolved_at
+) ON alerts TO handrail_app;
 CREATE POLICY access_as_staff ON alerts USING (
     (SELECT get_caller_role()) <> 'member' AND EXISTS (SELECT FROM users WHERE users.id = member_id)
 );

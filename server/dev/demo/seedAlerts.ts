@@ -34,20 +34,27 @@ function findOccurrences(
             }
             continue;
         }
-        const { checkInId, mood, craving, sleepHours, hour } = day;
-        const values = {
-            ...subject,
-            checkInId,
-            mood,
-            craving,
-            sleepHours,
-            createdAt: getTime(daysAgo, hour),
-        };
-        if (craving >= 8) {
-            occurrences.push({ type: 'high_craving', daysAgo, values });
+        const getValues = (source: typeof day): Occurrence['values'] => ({
+            memberId: member.id,
+            localDate: getDate(source.daysAgo),
+            checkInId: source.checkInId,
+            mood: source.mood,
+            craving: source.craving,
+            sleepHours: source.sleepHours,
+            createdAt: getTime(daysAgo, day.hour),
+        });
+        if (day.craving >= 8) {
+            occurrences.push({ type: 'high_craving', daysAgo, values: getValues(day) });
         }
-        if ([0, 1, 2].every((offset) => (daysByAge.get(daysAgo + offset)?.mood ?? 5) <= 2)) {
-            occurrences.push({ type: 'low_mood_streak', daysAgo, values });
+        const streakDays = [0, 1, 2].flatMap((offset) => daysByAge.get(daysAgo + offset) ?? []);
+        if (streakDays.filter(({ mood }) => mood <= 2).length === 3) {
+            for (const streakDay of streakDays) {
+                occurrences.push({
+                    type: 'low_mood_streak',
+                    daysAgo,
+                    values: getValues(streakDay),
+                });
+            }
         }
     }
     return occurrences;
@@ -64,6 +71,7 @@ function getStatusColumns(
             note: pickItem(RESOLUTION_NOTES, daysAgo),
             resolvedById: member.coachId,
             resolvedAt: getTime(daysAgo - 1, 10),
+            firstRespondedAt: getTime(daysAgo - 1, 10),
         };
     }
     if (member.login === 'tasha') {
@@ -71,6 +79,7 @@ function getStatusColumns(
             status: 'acknowledged',
             acknowledgedById: getUserId('dev'),
             acknowledgedAt: getTime(0, 7.5),
+            firstRespondedAt: getTime(0, 7.5),
         };
     }
     return { status: 'open' };
@@ -79,7 +88,8 @@ function getStatusColumns(
 export async function seedAlerts(context: DemoContext, histories: MemberHistory[]): Promise<void> {
     const { db, orgId } = context;
     const alerts = new Map<string, Insertable<Alerts> & { id: string }>();
-    const occurrenceRows: Insertable<AlertOccurrences>[] = [];
+    // Overlapping streaks of one alert share dates.
+    const occurrenceRows = new Map<string, Insertable<AlertOccurrences>>();
     const notifications = [];
 
     for (const history of histories) {
@@ -96,8 +106,9 @@ export async function seedAlerts(context: DemoContext, histories: MemberHistory[
             };
             const alertId = alert.id as string;
             alerts.set(key, { ...alert, id: alertId, createdAt: values.createdAt });
-            occurrenceRows.push({ ...values, alertId });
-            if (daysAgo <= UNRESOLVED_DAY_COUNT && type !== 'missed_checkin') {
+            occurrenceRows.set(`${alertId}:${values.localDate}`, { ...values, alertId });
+            const isTrigger = values.localDate === context.getDate(daysAgo);
+            if (isTrigger && daysAgo <= UNRESOLVED_DAY_COUNT && type !== 'missed_checkin') {
                 notifications.push({
                     orgId,
                     userId: member.coachId,
@@ -114,6 +125,9 @@ export async function seedAlerts(context: DemoContext, histories: MemberHistory[
         .insertInto('alerts')
         .values([...alerts.values()])
         .execute();
-    await db.insertInto('alertOccurrences').values(occurrenceRows).execute();
+    await db
+        .insertInto('alertOccurrences')
+        .values([...occurrenceRows.values()])
+        .execute();
     await db.insertInto('notifications').values(notifications).execute();
 }

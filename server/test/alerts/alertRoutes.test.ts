@@ -85,6 +85,19 @@ describe('PATCH /alerts/{alertId}', () => {
         });
     });
 
+    it('keeps the time of the first response across a reopening', async () => {
+        await updateAlert(program.coach, { status: 'acknowledged' });
+        server.clock.advanceTime(60_000);
+        await saveCheckIn(program.member, '2027-01-11', { craving: 10 });
+        await updateAlert(program.coach, { status: 'resolved' });
+        const row = await server.ownerDb
+            .selectFrom('alerts')
+            .select('firstRespondedAt')
+            .where('id', '=', alert.id)
+            .executeTakeFirst();
+        expect(row.firstRespondedAt).toBe(START_TIME);
+    });
+
     it('keeps the first acknowledgement', async () => {
         await updateAlert(program.houseManager, { status: 'acknowledged' });
         const { body } = await updateAlert(program.coach, { status: 'acknowledged' });

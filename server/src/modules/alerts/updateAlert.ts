@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
 import { ProblemError } from '../../http/problem.ts';
 import { getAlert } from './queries.ts';
@@ -42,7 +43,11 @@ export async function updateAlert(
 
     let statement = db
         .updateTable('alerts')
-        .set({ status: update.status, note: update.note || alert.note })
+        .set({
+            status: update.status,
+            note: update.note || alert.note,
+            firstRespondedAt: sql`coalesce(first_responded_at, ${now})`,
+        })
         .where('id', '=', alertId);
     if (update.status === 'resolved') {
         statement = statement.set({ resolvedById: caller.userId, resolvedAt: now });

@@ -1,4 +1,4 @@
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { createTextSchema, idSchema } from '../../http/fields.ts';
@@ -32,18 +32,11 @@ export function selectHasCheckedIn(localDate: string): RawBuilder<boolean> {
     )`;
 }
 
-/** Drops case and accents, so that "jose" finds "José". */
-function foldText(text: Expression<string>): RawBuilder<string> {
-    return sql`regexp_replace(normalize(lower(${text}), NFD), '[\\u0300-\\u036f]', '', 'g')`;
-}
-
 function createFilter({ search, houseId, needsSupport, cursor }: RosterQuery): RawBuilder<boolean> {
     const sortKey = decodeCursor(cursor, sortKeySchema);
     const conditions = [sql`true`];
     if (search) {
-        conditions.push(
-            sql`strpos(${foldText(sql.ref('sort_name'))}, ${foldText(sql.val(search))}) > 0`,
-        );
+        conditions.push(sql`strpos(fold_text(sort_name), fold_text(${search})) > 0`);
     }
     if (houseId) {
         conditions.push(sql`house_id = ${houseId}`);
