@@ -1,12 +1,12 @@
--- A deleted entry or item keeps its row, without text, so that an older queued write cannot
--- restore it. The key includes member_id, so that a conflict reveals nothing of another's ids.
+-- A deleted entry or item keeps its row, without text, so that a queued write cannot restore
+-- it. The key includes member_id, so that a conflict reveals nothing of another's ids.
 CREATE TABLE journal_entries (
     member_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id uuid NOT NULL,
     body text NOT NULL,
     created_at timestamptz(3) NOT NULL,
     updated_at timestamptz(3) NOT NULL,
-    deleted_at timestamptz(3),
+    deleted_at timestamptz(3) CHECK (deleted_at IS NULL OR body = ''),
     PRIMARY KEY (member_id, id)
 );
 CREATE INDEX ON journal_entries (member_id, created_at DESC, id DESC) WHERE deleted_at IS NULL;
@@ -17,7 +17,7 @@ CREATE TABLE gratitude_items (
     text text NOT NULL,
     created_at timestamptz(3) NOT NULL,
     updated_at timestamptz(3) NOT NULL,
-    deleted_at timestamptz(3),
+    deleted_at timestamptz(3) CHECK (deleted_at IS NULL OR text = ''),
     PRIMARY KEY (member_id, id)
 );
 CREATE INDEX ON gratitude_items (member_id, created_at DESC, id DESC) WHERE deleted_at IS NULL;

@@ -1,8 +1,12 @@
 CREATE TABLE recovery_plans (
     member_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-    triggers text NOT NULL,
-    coping_steps text NOT NULL,
-    support_contacts text NOT NULL,
+    triggers text NOT NULL DEFAULT '',
+    coping_steps text NOT NULL DEFAULT '',
+    support_contacts text NOT NULL DEFAULT '',
+    -- Each section has its own time of last change, so that an edit of one cannot undo another's.
+    triggers_updated_at timestamptz(3),
+    coping_steps_updated_at timestamptz(3),
+    support_contacts_updated_at timestamptz(3),
     updated_at timestamptz(3) NOT NULL
 );
 

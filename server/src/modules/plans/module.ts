@@ -1,3 +1,4 @@
 import type { FeatureModule } from '../featureModule.ts';
+import { getPlanRoute, savePlanSectionRoute } from './routes.ts';
 
-export const plansModule: FeatureModule = { routes: [] };
+export const plansModule: FeatureModule = { routes: [getPlanRoute, savePlanSectionRoute] };
