@@ -5,7 +5,8 @@ export interface FakeLocation extends LocationProvider {
     /** The user's answer to the system prompt. */
     promptResult: LocationPermission;
     areServicesEnabled: boolean;
-    position: PositionFix;
+    /** With null, `getPosition` stays pending. */
+    position: PositionFix | null;
     readCount: number;
 }
 
@@ -26,7 +27,7 @@ export function createFakeLocation(): FakeLocation {
         },
         async getPosition() {
             location.readCount += 1;
-            return location.position;
+            return location.position ?? new Promise(() => undefined);
         },
     };
     return location;

@@ -5,29 +5,59 @@ import type {
     Notifications,
     PushToken,
 } from '@/services/types/notifications';
-import { createEmitter } from '@/utils/emitter';
 
 export interface FakeNotifications extends Notifications {
     permission: NotificationPermission;
+    /** The user's answer to the system prompt. */
+    promptResult: NotificationPermission;
+    promptCount: number;
     pushToken: PushToken | null;
     scheduled: Map<string, LocalNotification>;
+    /** A tap without a subscriber waits for the next one, as the tap that launches the app does. */
     tapNotification(data: NotificationData): void;
 }
 
 export function createFakeNotifications(): FakeNotifications {
-    const taps = createEmitter<NotificationData>();
+    let tapListener: ((data: NotificationData) => void) | undefined;
+    let pendingTap: NotificationData | undefined;
+
+    function reportPendingTap(): void {
+        if (tapListener && pendingTap) {
+            tapListener(pendingTap);
+            pendingTap = undefined;
+        }
+    }
+
     const notifications: FakeNotifications = {
         permission: 'granted',
+        promptResult: 'granted',
+        promptCount: 0,
         pushToken: null,
         scheduled: new Map(),
-        tapNotification: taps.emit,
-        subscribeToTaps: taps.subscribe,
         getPermission: async () => notifications.permission,
-        requestPermission: async () => notifications.permission,
         getPushToken: async () => notifications.pushToken,
-        schedule: async (notification) =>
-            void notifications.scheduled.set(notification.id, notification),
-        cancelAllScheduled: async () => notifications.scheduled.clear(),
+        dismissDelivered: async () => undefined,
+        async requestPermission() {
+            if (notifications.permission === 'undetermined') {
+                notifications.promptCount += 1;
+                notifications.permission = notifications.promptResult;
+            }
+            return notifications.permission;
+        },
+        async replaceScheduled(localNotifications) {
+            notifications.scheduled = new Map(localNotifications.map((item) => [item.id, item]));
+        },
+        tapNotification(data) {
+            pendingTap = data;
+            reportPendingTap();
+        },
+        subscribeToTaps(listener) {
+            tapListener = listener;
+            reportPendingTap();
+            return () => {
+                tapListener = undefined;
+            };
+        },
     };
     return notifications;
 }

@@ -33,7 +33,8 @@ type SignedInParamList = {
     EditName: undefined;
     ChangeEmail: undefined;
     ChangePassword: undefined;
-    Notifications: undefined;
+    /** With `notificationId`, from a tapped push, the screen goes on to that one's subject. */
+    Notifications: { notificationId: string } | undefined;
     GoalForm: { goalId?: string; memberId?: string } | undefined;
     DataDeletion: undefined;
 };

@@ -76,13 +76,9 @@ it('shows the next user none of the previous user’s data', async () => {
 });
 
 it('cancels scheduled reminders at sign-out', async () => {
-    await services.notifications.schedule({
-        id: '1',
-        title: '',
-        body: '',
-        date: new Date(),
-        data: {},
-    });
+    await services.notifications.replaceScheduled([
+        { id: '1', title: '', body: '', date: new Date(), data: {} },
+    ]);
     await manager.signOut();
     expect(services.notifications.scheduled.size).toBe(0);
 });

@@ -4,6 +4,7 @@ import { goalOperations } from './goals';
 import { gratitudeOperations } from './gratitude';
 import { journalOperations } from './journal';
 import { messageOperations } from './messages';
+import { notificationPrefsOperations } from './notificationPrefs';
 import { placeOperations } from './place';
 import { planOperations } from './plan';
 import { sobrietyOperations } from './sobriety';
@@ -16,5 +17,6 @@ export const allOperations: readonly OutboxOperation[] = [
     ...gratitudeOperations,
     ...planOperations,
     ...messageOperations,
+    ...notificationPrefsOperations,
     ...placeOperations,
 ];

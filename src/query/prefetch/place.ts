@@ -1,3 +1,13 @@
+import { getPlaceStatusOptions } from '../placeQueries';
 import type { PrefetchContext } from './types';
 
-export async function prefetchPlace(_context: PrefetchContext): Promise<void> {}
+export async function prefetchPlace({
+    api,
+    queryClient,
+    user,
+    organization,
+}: PrefetchContext): Promise<void> {
+    if (organization.placeCheckinEnabled) {
+        await queryClient.prefetchQuery(getPlaceStatusOptions(api, user.id));
+    }
+}

@@ -7,12 +7,17 @@ export const nativeLocation: LocationProvider = {
     isEnabled: () => Location.hasServicesEnabledAsync(),
     async getPosition() {
         const { coords } = await Location.getCurrentPositionAsync({
-            accuracy: Location.Accuracy.Balanced,
+            // Balanced gets no fix on an Android phone that has network location turned off.
+            accuracy: Location.Accuracy.High,
+            // The dialog would interrupt the member at every periodic fix.
+            mayShowUserSettingsDialog: false,
         });
+        const { latitude, longitude, accuracy } = coords;
         return {
-            lat: coords.latitude,
-            lng: coords.longitude,
-            accuracyM: coords.accuracy === null ? null : Math.round(coords.accuracy),
+            lat: latitude,
+            lng: longitude,
+            // iOS reports an unknown accuracy as a negative number.
+            accuracyM: accuracy === null || accuracy < 0 ? null : Math.round(accuracy),
         };
     },
 };

@@ -1,5 +1,5 @@
 import type { Services } from '@/services/types/services';
 
-export async function clearNotifications(services: Services): Promise<void> {
-    await services.notifications.cancelAllScheduled();
+export async function clearNotifications({ notifications }: Services): Promise<void> {
+    await Promise.all([notifications.replaceScheduled([]), notifications.dismissDelivered()]);
 }
