@@ -41,7 +41,12 @@ export async function openUserSession(options: UserSessionOptions): Promise<User
         startCachePersistence(queryClient, storage),
         loadDraftStore(storage),
     ]);
-    const realtime = createRealtimeClient({ services, token, onUnauthorized });
+    const realtime = createRealtimeClient({
+        services,
+        token,
+        userId,
+        verifySession: () => void fetchCurrentUser(api).catch(() => undefined),
+    });
     const outbox = await startOutbox({
         services,
         storage,

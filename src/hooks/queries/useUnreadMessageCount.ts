@@ -1,3 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+import { useApi } from '@/hooks/useApi';
+import { getUnreadMessageCountOptions } from '@/query/messageQueries';
+
 export function useUnreadMessageCount(): number {
-    return 0;
+    return useQuery(getUnreadMessageCountOptions(useApi())).data?.unreadCount ?? 0;
 }

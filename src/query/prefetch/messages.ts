@@ -1,3 +1,6 @@
+import { getRecentMessagesOptions } from '../messageQueries';
 import type { PrefetchContext } from './types';
 
-export async function prefetchMessages(_context: PrefetchContext): Promise<void> {}
+export async function prefetchMessages({ api, queryClient, user }: PrefetchContext): Promise<void> {
+    await queryClient.prefetchQuery(getRecentMessagesOptions(api, user.id));
+}

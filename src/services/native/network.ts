@@ -5,6 +5,7 @@ import type { NetworkMonitor, Socket } from '../types/network';
 export function createNativeNetworkMonitor(apiBaseUrl: string): NetworkMonitor {
     const changes = createEmitter<boolean>();
     let isOnline = true;
+    let connectionType: string | undefined;
 
     // The default probe contacts Google, and Android's own check fails on a network without
     // internet access that does reach the server.
@@ -14,10 +15,13 @@ export function createNativeNetworkMonitor(apiBaseUrl: string): NetworkMonitor {
         reachabilityTest: (response) => Promise.resolve(response.status === 200),
         useNativeReachability: false,
     });
-    NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    NetInfo.addEventListener(({ isConnected, isInternetReachable, type }) => {
         // Both values are null until they are known, which must not read as offline.
         const nextIsOnline = isConnected !== false && isInternetReachable !== false;
-        if (nextIsOnline !== isOnline) {
+        // A move between Wi-Fi and cellular ends open sockets without the phone going offline.
+        const hasTypeChanged = connectionType !== undefined && type !== connectionType;
+        connectionType = type;
+        if (nextIsOnline !== isOnline || hasTypeChanged) {
             isOnline = nextIsOnline;
             changes.emit(isOnline);
         }
