@@ -1,3 +1,6 @@
+import { useAlerts } from './useAlerts';
+
+/** Shares the list's query, so the badge and the list cannot disagree. */
 export function useOpenAlertCount(): number {
-    return 0;
+    return useAlerts('unresolved').data?.pages[0]?.openCount ?? 0;
 }

@@ -1,3 +1,8 @@
+import { getCommentOptions } from '../commentQueries';
 import type { PrefetchContext } from './types';
 
-export async function prefetchComments(_context: PrefetchContext): Promise<void> {}
+export async function prefetchComments({ api, queryClient, user }: PrefetchContext): Promise<void> {
+    if (user.role === 'member') {
+        await queryClient.prefetchQuery(getCommentOptions(api, user.id));
+    }
+}

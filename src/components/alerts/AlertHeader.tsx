@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '@/api/types';
+import { Avatar } from '@/components/ui/Avatar';
+import { Pill } from '@/components/ui/Pill';
+import { RowText } from '@/components/ui/RowText';
+import { useNow } from '@/hooks/useNow';
+import { spacing, useIsCompactLayout } from '@/theme';
+import { formatTimeAgo } from '@/utils/dateFormat';
+import { ALERT_APPEARANCES } from './alertAppearances';
+
+interface AlertHeaderProps {
+    alert: Schemas['Alert'];
+}
+
+export function AlertHeader({ alert }: AlertHeaderProps): ReactElement {
+    const now = useNow();
+    const isStacked = useIsCompactLayout();
+    const pill = <Pill {...ALERT_APPEARANCES[alert.type]} />;
+    return (
+        <View style={styles.header}>
+            <View style={styles.row}>
+                <Avatar name={alert.memberName} size={40} />
+                <RowText
+                    isProminent
+                    title={alert.memberName}
+                    subtitle={formatTimeAgo(alert.lastOccurredAt, now)}
+                />
+                {!isStacked && pill}
+            </View>
+            {isStacked && pill}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { gap: spacing.sm },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+});
