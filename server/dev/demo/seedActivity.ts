@@ -154,6 +154,7 @@ async function seedNotifications({ db, orgId, getTime, getUserId }: DemoContext)
                 userId: jordanId,
                 memberId: jordanId,
                 kind: 'message',
+                actorId: getUserId('dev'),
                 createdAt: getTime(0, 16.1),
             },
             {

@@ -77,12 +77,13 @@ async function seedComments(
 
     const notifications = comments
         .filter(({ createdAt }) => createdAt >= getTime(7, 0))
-        .map(({ memberId, checkInId, createdAt }) => ({
+        .map(({ memberId, checkInId, authorId, createdAt }) => ({
             orgId,
             userId: memberId,
             memberId,
             kind: 'comment' as const,
             subjectId: checkInId,
+            actorId: authorId,
             createdAt,
             readAt: createdAt < getTime(0, 0) ? createdAt : null,
         }));
