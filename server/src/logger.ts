@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 
 /**
  * Keeps an error's class, code and stack frames. Its message and detail are dropped, because
@@ -16,6 +16,10 @@ function serializeError(error: unknown): Record<string, unknown> {
     return { type: error.constructor.name, code, constraint, frames };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+/** The default destination is standard output, written without blocking requests. */
+export function createLogger(
+    level: string,
+    destination: DestinationStream = createDestination({ sync: false }),
+): Logger {
     return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -56,15 +56,13 @@ describe('response headers', () => {
 describe('logs', () => {
     it('hold no note, email, token or query string', async () => {
         const { member } = await server.createProgram();
-        await server
-            .as(member)
-            .put('/me/check-ins/daily/2027-01-11?search=confidential', {
-                mood: 4,
-                craving: 2,
-                sleepHours: 7,
-                note: 'confidential',
-                updatedAt: START_TIME,
-            });
+        await server.as(member).put('/me/check-ins/daily/2027-01-11?search=confidential', {
+            mood: 4,
+            craving: 2,
+            sleepHours: 7,
+            note: 'confidential',
+            updatedAt: START_TIME,
+        });
         await postLogin({ email: member.email, password: 'confidential' });
         const log = server.logLines.join('');
         expect(log).toContain('saveCheckIn');
