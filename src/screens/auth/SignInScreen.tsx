@@ -1,11 +1,26 @@
 import type { ReactElement } from 'react';
-import { SafeAreaFrame } from '@/components/layout/SafeAreaFrame';
-import { Wordmark } from '@/components/ui/Wordmark';
+import { SignInForm } from '@/components/auth/SignInForm';
+import { SignOutNotice } from '@/components/auth/SignOutNotice';
+import { WelcomeFrame } from '@/components/auth/WelcomeFrame';
+import { OfflineBanner } from '@/components/layout/OfflineBanner';
+import { Button } from '@/components/ui/Button';
+import type { StackScreenProps } from '@/navigation/types';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
     return (
-        <SafeAreaFrame>
-            <Wordmark isLarge />
-        </SafeAreaFrame>
+        <WelcomeFrame
+            message="Your program and your care team, close by."
+            banner={<OfflineBanner />}
+            onGetHelp={() => navigation.navigate('Help')}
+        >
+            <SignOutNotice />
+            <SignInForm />
+            <Button
+                variant="secondary"
+                icon="mail-open-outline"
+                label="Use my invite link"
+                onPress={() => navigation.navigate('InviteLink')}
+            />
+        </WelcomeFrame>
     );
 }

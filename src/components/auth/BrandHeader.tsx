@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Logo } from '@/components/ui/Logo';
+import { Text } from '@/components/ui/Text';
+import { Wordmark } from '@/components/ui/Wordmark';
+import { spacing } from '@/theme';
+
+interface BrandHeaderProps {
+    message?: string;
+}
+
+export function BrandHeader({ message }: BrandHeaderProps): ReactElement {
+    return (
+        <View style={styles.header}>
+            <Logo />
+            <View style={styles.text}>
+                <Wordmark isLarge />
+                {message ? (
+                    <Text color="secondary" align="center">
+                        {message}
+                    </Text>
+                ) : null}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { alignItems: 'center', gap: spacing.xs, paddingBottom: spacing.lg },
+    text: { alignItems: 'center', gap: spacing.xxs },
+});

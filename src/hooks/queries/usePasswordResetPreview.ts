@@ -1,0 +1,17 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { unwrapResponse } from '@/api/client';
+import type { Schemas } from '@/api/types';
+import { useApi } from '../useApi';
+
+export function usePasswordResetPreview(
+    token: string,
+): UseQueryResult<Schemas['PasswordResetPreview']> {
+    const api = useApi();
+    return useQuery({
+        queryKey: ['passwordResetPreview', token],
+        queryFn: () => unwrapResponse(api.POST('/auth/password-reset/lookup', { body: { token } })),
+        // Loaded once for each visit: a refetch could replace a form that is being submitted.
+        staleTime: Infinity,
+        gcTime: 0,
+    });
+}
