@@ -4,15 +4,22 @@ import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { Files } from '../types/files';
 
-function getShareDirectory(): Directory {
-    return new Directory(Paths.cache, 'shared-files');
-}
+const SHARE_DIRECTORY_NAME = 'shared-files';
+// expo-document-picker copies a picked file into this directory of the cache.
+const PICKER_DIRECTORY_NAME = 'DocumentPicker';
+const ANDROID_SHARE_LIFETIME_MS = 5 * 60_000;
+const MAXIMUM_PICKED_BYTE_COUNT = 10 * 1024 * 1024;
 
-/** A shared export is plain text, so it must not stay on the device. */
-export function deleteSharedFiles(): void {
-    const directory = getShareDirectory();
-    if (directory.exists) {
-        directory.delete();
+let cleanupTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Shared and picked files are plain text, so their copies must not stay on the device. */
+export function deleteTemporaryFiles(): void {
+    clearTimeout(cleanupTimer);
+    for (const directoryName of [SHARE_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
+        const directory = new Directory(Paths.cache, directoryName);
+        if (directory.exists) {
+            directory.delete();
+        }
     }
 }
 
@@ -21,19 +28,23 @@ export const nativeFiles: Files = {
         await Share.share({ message: text });
     },
     async shareFile({ fileName, mimeType, content }) {
-        deleteSharedFiles();
-        const directory = getShareDirectory();
+        deleteTemporaryFiles();
+        const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
         directory.create();
         const file = new File(directory, fileName);
-        file.create();
-        file.write(content);
         try {
+            file.create();
+            file.write(content);
             await shareAsync(file.uri, { mimeType });
-        } finally {
-            // On Android the receiving app can read the file later, so the next launch deletes it.
-            if (Platform.OS === 'ios') {
-                deleteSharedFiles();
-            }
+        } catch (error) {
+            deleteTemporaryFiles();
+            throw error;
+        }
+        // On Android the receiving app can still be reading the file after the sheet has closed.
+        if (Platform.OS === 'android') {
+            cleanupTimer = setTimeout(deleteTemporaryFiles, ANDROID_SHARE_LIFETIME_MS);
+        } else {
+            deleteTemporaryFiles();
         }
     },
     async pickFile(mimeTypes) {
@@ -43,10 +54,22 @@ export const nativeFiles: Files = {
             return null;
         }
         const file = new File(asset.uri);
-        return {
-            fileName: asset.name,
-            byteCount: asset.size ?? file.size,
-            readBytes: () => file.bytes(),
-        };
+        try {
+            const byteCount = asset.size ?? file.size;
+            // Read now, so that the copy is deleted even if the caller never asks for its bytes.
+            const bytes = byteCount <= MAXIMUM_PICKED_BYTE_COUNT ? await file.bytes() : undefined;
+            return {
+                fileName: asset.name,
+                byteCount,
+                async readBytes() {
+                    if (bytes === undefined) {
+                        throw new Error(`byteCount exceeds ${MAXIMUM_PICKED_BYTE_COUNT}.`);
+                    }
+                    return bytes;
+                },
+            };
+        } finally {
+            file.delete();
+        }
     },
 };

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useToast } from '@/components/ui/useToast';
+import { useDeletionAction, type DeletionAction } from '@/hooks/mutations/useDeletionAction';
+import { getErrorMessage } from '@/utils/errorMessages';
+
+const WORDING = {
+    open: {
+        formatTitle: (owner: string) => `Delete ${owner} data?`,
+        message:
+            'We’ll email them a link to cancel, then delete their account and data in 30 days. The wait can’t be shortened. Reactivating them cancels it.',
+        confirmLabel: 'Schedule deletion',
+        cancelLabel: 'Cancel',
+        toast: 'Deletion scheduled',
+    },
+    complete: {
+        formatTitle: (owner: string) => `Delete ${owner} data now?`,
+        message:
+            'They asked for this. Their account and data will be deleted straight away, and they’ll no longer be able to cancel or export. This can’t be undone.',
+        confirmLabel: 'Delete permanently',
+        cancelLabel: 'Cancel',
+        toast: 'Deletion started',
+    },
+    withdraw: {
+        formatTitle: (owner: string) => `Keep ${owner} data?`,
+        message: 'This cancels the deletion. Scheduling it again starts a new 30-day wait.',
+        confirmLabel: 'Keep their data',
+        cancelLabel: 'Not now',
+        toast: 'Deletion cancelled',
+    },
+};
+
+const ERROR_MESSAGES = {
+    last_admin: 'Your program needs an administrator. Make someone else one first.',
+    user_not_deactivated: 'This person is active again, so only they can ask for deletion.',
+    not_found: 'This was already cancelled or completed.',
+};
+
+interface DeletionActionDialogProps {
+    action: DeletionAction;
+    /** The person's name, when the screen lists several people. */
+    displayName?: string;
+    onClose: () => void;
+}
+
+/** Mount it to show it. */
+export function DeletionActionDialog({
+    action,
+    displayName,
+    onClose,
+}: DeletionActionDialogProps): ReactElement {
+    const mutation = useDeletionAction();
+    const showToast = useToast();
+    const { toast, formatTitle, ...wording } = WORDING[action.type];
+
+    function finishAction(): void {
+        showToast(toast);
+        onClose();
+    }
+
+    return (
+        <ConfirmDialog
+            {...wording}
+            isVisible
+            title={formatTitle(displayName ? `${displayName}’s` : 'this person’s')}
+            isDestructive={action.type !== 'withdraw'}
+            isLoading={mutation.isPending}
+            errorMessage={
+                mutation.error ? getErrorMessage(mutation.error, ERROR_MESSAGES) : undefined
+            }
+            onConfirm={() => mutation.mutate(action, { onSuccess: finishAction })}
+            onCancel={onClose}
+        />
+    );
+}
