@@ -1,6 +1,8 @@
-import type { Schemas } from '@/api/types';
+import { format } from 'date-fns/format';
+import type { Organization, Schemas } from '@/api/types';
 import { getMoodLabel } from '@/theme';
-import { getIsoWeekStart } from './localDates';
+import { formatTime } from './dateFormat';
+import { addLocalDays, getIsoWeekStart, parseLocalDate } from './localDates';
 import { formatCount } from './text';
 
 export type CheckIn = Schemas['CheckIn'];
@@ -40,10 +42,6 @@ export function compareNewestFirst(left: CheckInPeriod, right: CheckInPeriod): n
     return right.kind.localeCompare(left.kind);
 }
 
-export function needsSupport({ mood, craving }: CheckInScores): boolean {
-    return craving >= HIGH_CRAVING_THRESHOLD || mood === 1;
-}
-
 export function getCravingLabel(craving: number): string {
     if (craving === 0) {
         return 'None';
@@ -65,4 +63,40 @@ export function formatScores({ craving, sleepHours }: CheckInScores): string {
 /** For screen readers: "mood Good, cravings 2 of 10, sleep 7.5 hours". */
 export function describeScores({ mood, craving, sleepHours }: CheckInScores): string {
     return `mood ${getMoodLabel(mood)}, cravings ${craving} of ${MAXIMUM_CRAVING}, sleep ${formatCount(sleepHours, 'hour')}`;
+}
+
+/** "This week", "Last week", then the month: "January", or "December 2026" in another year. */
+export function getHistorySectionTitle(localDate: string, today: string): string {
+    const weekStart = getIsoWeekStart(today);
+    if (localDate >= weekStart) {
+        return 'This week';
+    }
+    if (localDate >= addLocalDays(weekStart, -7)) {
+        return 'Last week';
+    }
+    const isCurrentYear = localDate.slice(0, 4) === today.slice(0, 4);
+    return format(parseLocalDate(localDate), isCurrentYear ? 'MMMM' : 'MMMM yyyy');
+}
+
+/**
+ * `dayEndTime` in the phone's zone: "2:00 PM tomorrow, your time". Undefined when that is the
+ * phone's own midnight.
+ */
+export function formatPhoneDeadline(dayEndTime: number, now: number): string | undefined {
+    const dayEnd = new Date(dayEndTime);
+    if (dayEnd.getHours() === 0 && dayEnd.getMinutes() === 0) {
+        return undefined;
+    }
+    const isTomorrow = dayEnd.getDate() !== new Date(now).getDate();
+    return `${formatTime(dayEndTime)}${isTomorrow ? ' tomorrow' : ''}, your time`;
+}
+
+export function isEditable(
+    checkIn: CheckInPeriod,
+    today: string,
+    { weeklyCheckinEnabled }: Pick<Organization, 'weeklyCheckinEnabled'>,
+): boolean {
+    const { kind } = checkIn;
+    const isCurrent = getPeriodKey(checkIn) === getPeriodKey({ kind, localDate: today });
+    return isCurrent && (kind === 'daily' || weeklyCheckinEnabled);
 }

@@ -2,17 +2,11 @@ import { unwrapResponse } from '@/api/client';
 import { getCheckInListKey } from '@/query/checkInQueries';
 import { upsertListItem, type PagedList } from '@/query/pagedList';
 import { queryKeys } from '@/query/queryKeys';
-import {
-    getPeriodKey,
-    type CheckIn,
-    type CheckInPeriod,
-    type CheckInScores,
-} from '@/utils/checkIns';
+import { getPeriodKey, type CheckIn, type CheckInPeriod } from '@/utils/checkIns';
+import type { CheckInAnswers } from '@/utils/checkInForm';
 import { getLocalDate, type UtcOffsets } from '@/utils/organizationTime';
 import { defineOutboxOperation } from '../defineOutboxOperation';
 import type { OutboxOperation } from '../types';
-
-export type CheckInAnswers = CheckInScores & Pick<CheckIn, 'note' | 'wins' | 'challenges'>;
 
 interface SaveCheckInPayload extends CheckInPeriod {
     answers: CheckInAnswers;

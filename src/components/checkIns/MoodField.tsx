@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { MoodFace } from '@/components/ui/MoodFace';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useSelectionHandler } from '@/components/ui/useSelectionHandler';
+import {
+    createThemedStyles,
+    fontScaleLimits,
+    getMoodLabel,
+    MOOD_VALUES,
+    radii,
+    spacing,
+    useIsCompactLayout,
+} from '@/theme';
+
+interface MoodFieldProps {
+    label: string;
+    value: number | null;
+    onChange: (mood: number) => void;
+}
+
+export function MoodField({ label, value, onChange }: MoodFieldProps): ReactElement {
+    const styles = useStyles();
+    const selectMood = useSelectionHandler(onChange);
+    const faceSize = useIsCompactLayout() ? 42 : 48;
+    return (
+        <Card>
+            <Text variant="cardTitle" role="heading">
+                {label}
+            </Text>
+            <View role="radiogroup" aria-label={label} style={styles.options}>
+                {MOOD_VALUES.map((mood) => {
+                    const isSelected = mood === value;
+                    return (
+                        <Touchable
+                            key={mood}
+                            role="radio"
+                            label={getMoodLabel(mood)}
+                            aria-checked={isSelected}
+                            onPress={() => selectMood(mood)}
+                            style={styles.option}
+                        >
+                            <View
+                                style={[
+                                    styles.ring,
+                                    isSelected ? styles.selected : value !== null && styles.dimmed,
+                                ]}
+                            >
+                                <MoodFace mood={mood} size={faceSize} />
+                            </View>
+                            <Text
+                                variant={isSelected ? 'captionStrong' : 'caption'}
+                                color={isSelected ? 'primary' : 'secondary'}
+                                align="center"
+                                maxFontSizeMultiplier={fontScaleLimits.bar}
+                            >
+                                {getMoodLabel(mood)}
+                            </Text>
+                        </Touchable>
+                    );
+                })}
+            </View>
+        </Card>
+    );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+    options: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+    option: { flex: 1, alignItems: 'center', gap: spacing.xs },
+    ring: {
+        padding: spacing.xxs,
+        borderRadius: radii.pill,
+        borderWidth: 2,
+        borderColor: 'transparent',
+    },
+    selected: { borderColor: colors.accentColor },
+    dimmed: { opacity: 0.55 },
+}));

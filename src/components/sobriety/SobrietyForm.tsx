@@ -1,0 +1,132 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FormFrame } from '@/components/layout/FormFrame';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { InlineError } from '@/components/ui/InlineError';
+import { Text } from '@/components/ui/Text';
+import { useSobriety } from '@/hooks/queries/useSobriety';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useOutbox } from '@/hooks/useOutbox';
+import { useToday } from '@/hooks/useToday';
+import { saveSobrietyPeriod } from '@/outbox/operations/sobriety';
+import { useServices } from '@/services/ServicesContext';
+import { spacing } from '@/theme';
+import { getErrorMessage } from '@/utils/errorMessages';
+import { countDaysBetween } from '@/utils/localDates';
+import { getStartDateError, getTargetIndex, type SobrietyFormMode } from '@/utils/sobriety';
+import { formatCount } from '@/utils/text';
+
+interface SobrietyFormProps {
+    mode: SobrietyFormMode;
+    /** `previousDayCount` is the length of the period that ends on the saved date, or 0. */
+    onSaved: (previousDayCount: number) => void;
+}
+
+/** The earliest date that the server accepts. */
+const EARLIEST_DATE = '1900-01-01';
+
+const WORDING = {
+    set: {
+        title: 'Set start date',
+        heading: 'When did you start?',
+        explanation: 'Today or any day before it. You can correct it later.',
+        submitLabel: 'Save date',
+    },
+    correct: {
+        title: 'Correct my date',
+        heading: 'What’s the right date?',
+        explanation: 'This changes the date you’re counting from. It adds nothing to your history.',
+        submitLabel: 'Save date',
+    },
+    restart: {
+        title: 'Start again',
+        heading: 'When is your new start?',
+        explanation: 'Your days so far stay in your history and in your total.',
+        submitLabel: 'Save new date',
+    },
+};
+
+function formatDayCountHint(dayCount: number): string | undefined {
+    if (dayCount < 0) {
+        return undefined;
+    }
+    return dayCount === 0 ? 'Today is day 0' : `That’s ${formatCount(dayCount, 'day')} today`;
+}
+
+export function SobrietyForm({ mode, onSaved }: SobrietyFormProps): ReactElement {
+    const { cipher } = useServices();
+    const outbox = useOutbox();
+    const today = useToday();
+    const { periods } = useSobriety();
+    // Fixed at mount: the saved period joins `periods`, and must not become the next one's previous.
+    const [{ periodIndex, newId }] = useState(() => ({
+        periodIndex: getTargetIndex(periods, mode),
+        newId: cipher.createUuid(),
+    }));
+    const period = periods[periodIndex];
+    const previousPeriod = periods[periodIndex - 1];
+    const minimumDate = previousPeriod?.startDate ?? EARLIEST_DATE;
+    const form = useDraftForm(`sobriety.${mode}`, {
+        initialValues: { startDate: period?.startDate ?? today },
+        validate({ startDate }) {
+            const error = getStartDateError(startDate, minimumDate, today);
+            return error ? { startDate: error } : {};
+        },
+        async onSubmit({ startDate }) {
+            await outbox.enqueue(
+                saveSobrietyPeriod,
+                { id: period?.id ?? newId, periodIndex, startDate },
+                { previousUpdatedAt: period?.updatedAt },
+            );
+            onSaved(previousPeriod ? countDaysBetween(previousPeriod.startDate, startDate) : 0);
+        },
+    });
+    const { startDate } = form.values;
+    const wording = WORDING[mode];
+
+    return (
+        <FormFrame
+            title={wording.title}
+            dismissal="close"
+            footer={
+                <>
+                    {form.submitError !== null && (
+                        <InlineError
+                            message={getErrorMessage(form.submitError)}
+                            onRetry={form.handleSubmit}
+                        />
+                    )}
+                    <Button
+                        label={wording.submitLabel}
+                        isLoading={form.isSubmitting}
+                        onPress={form.handleSubmit}
+                    />
+                </>
+            }
+        >
+            <View style={styles.introduction}>
+                <Text variant="title" role="heading">
+                    {wording.heading}
+                </Text>
+                <Text color="secondary">{wording.explanation}</Text>
+            </View>
+            <Banner tone="accent" icon="eye-outline" title="Your care team sees this date." />
+            <DateField
+                label={mode === 'restart' ? 'New start date' : 'Start date'}
+                value={startDate}
+                defaultValue={today}
+                minimumDate={minimumDate}
+                maximumDate={today}
+                hint={formatDayCountHint(countDaysBetween(startDate, today))}
+                error={form.errors.startDate}
+                onChange={(date) => void form.setFieldValue('startDate', date)}
+            />
+        </FormFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    introduction: { gap: spacing.xs, paddingVertical: spacing.xs },
+});
