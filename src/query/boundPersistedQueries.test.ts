@@ -12,6 +12,14 @@ it('keeps the first three pages of a list', () => {
     expect(query?.state.data).toEqual({ pages: [1, 2, 3], pageParams: [1, 2, 3] });
 });
 
+it('keeps only the first page of a list of long texts', () => {
+    const page = 'x'.repeat(1_000_000);
+    const [query] = boundPersistedQueries([
+        createQuery({ data: { pages: [page, page], pageParams: [1, 2] } }),
+    ]);
+    expect(query?.state.data).toMatchObject({ pageParams: [1] });
+});
+
 it('stores a query whose refetch failed as a success', () => {
     const [query] = boundPersistedQueries([
         createQuery({ data: 1, status: 'error', error: new Error() }),

@@ -4,6 +4,8 @@ type PersistedQuery = DehydratedState['queries'][number];
 
 const MAXIMUM_PAGE_COUNT = 3;
 const MAXIMUM_CHARACTER_COUNT = 1_500_000;
+/** Beyond its first page, so that a list of long texts cannot displace every other query. */
+const MAXIMUM_LIST_CHARACTER_COUNT = 500_000;
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
     return typeof data === 'object' && data !== null && 'pages' in data && 'pageParams' in data;
@@ -13,10 +15,11 @@ function limitPages(data: unknown, pageCount: number): unknown {
     if (!isInfiniteData(data)) {
         return data;
     }
-    return {
-        pages: data.pages.slice(0, pageCount),
-        pageParams: data.pageParams.slice(0, pageCount),
-    };
+    const pages = data.pages.slice(0, pageCount);
+    if (pages.length > 1 && JSON.stringify(pages).length > MAXIMUM_LIST_CHARACTER_COUNT) {
+        return limitPages(data, pages.length - 1);
+    }
+    return { pages, pageParams: data.pageParams.slice(0, pageCount) };
 }
 
 /**
