@@ -50,6 +50,7 @@ type MemberParamList = {
     JournalEntryForm: { entryId?: string } | undefined;
     GratitudeForm: { itemId?: string } | undefined;
     Plan: undefined;
+    PlanSectionForm: { sectionName: 'triggers' | 'copingSteps' | 'supportContacts' };
     PlaceCheckIn: undefined;
     DataAccess: undefined;
 };

@@ -10,9 +10,15 @@ interface SearchFieldProps {
     label: string;
     value: string;
     onChangeText: (text: string) => void;
+    autoFocus?: boolean;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({
+    label,
+    value,
+    onChangeText,
+    autoFocus,
+}: SearchFieldProps): ReactElement {
     const fieldStyles = useFieldStyles();
     const { colors } = useTheme();
     const [isFocused, setIsFocused] = useState(false);
@@ -28,6 +34,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
                 onChangeText={onChangeText}
                 onFocus={() => setIsFocused(true)}
                 onBlur={() => setIsFocused(false)}
+                autoFocus={autoFocus}
                 autoCapitalize="none"
                 autoCorrect={false}
                 returnKeyType="search"

@@ -1,7 +1,6 @@
 import type { OutboxOperation } from '../types';
 import { checkInOperations } from './checkIns';
 import { goalOperations } from './goals';
-import { gratitudeOperations } from './gratitude';
 import { journalOperations } from './journal';
 import { messageOperations } from './messages';
 import { notificationPrefsOperations } from './notificationPrefs';
@@ -14,7 +13,6 @@ export const allOperations: readonly OutboxOperation[] = [
     ...sobrietyOperations,
     ...goalOperations,
     ...journalOperations,
-    ...gratitudeOperations,
     ...planOperations,
     ...messageOperations,
     ...notificationPrefsOperations,

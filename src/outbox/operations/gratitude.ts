@@ -1,3 +1,0 @@
-import type { OutboxOperation } from '../types';
-
-export const gratitudeOperations: OutboxOperation[] = [];
