@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { TestUser } from '../support/TestServer';
+import { TEST_PASSWORD, type TestUser } from '../support/TestServer';
+import { fillField, pressButton } from './support/accountSteps';
 import { createDevice, launchApp, server } from './support/harness';
 import type { TestDevice } from './support/TestDevice';
 
@@ -7,8 +8,6 @@ const DAY_MS = 86_400_000;
 /** Reminders use the phone's zone, so the organization is given the zone of this process. */
 const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
-const pressButton = async (name: string | RegExp) =>
-    fireEvent.press(await screen.findByRole('button', { name }));
 const listReminderTimes = (device: TestDevice) =>
     [...device.services.notifications.scheduled.values()].map(({ date }) => date.getTime());
 
@@ -75,6 +74,31 @@ describe('a tapped push', () => {
             notificationId: await notifyOfMessage(member, member),
         });
         await device.launch(member);
+        expect(await findMessagesTab()).toBeOnTheScreen();
+    });
+
+    it('opens its subject only after the unlock', async () => {
+        const { member } = await server.createProgram();
+        const device = await launchApp(member);
+        await pressButton('Account');
+        fireEvent.press(await screen.findByRole('switch', { name: /^Unlock with/ }));
+        await fillField('Password', TEST_PASSWORD);
+        await pressButton('Turn on');
+        await screen.findByRole('switch', { name: /^Unlock with/, checked: true });
+        device.services.biometrics.nextResult = 'cancelled';
+        await device.setAppState('background');
+        await device.advanceTime(DAY_MS);
+        await device.setAppState('active');
+
+        const notificationId = await notifyOfMessage(member, member);
+        await act(async () => device.services.notifications.tapNotification({ notificationId }));
+        await pressButton('Use password');
+        await fillField('Password', TEST_PASSWORD);
+        expect(await server.query('SELECT read_at FROM notifications')).toEqual([
+            { read_at: null },
+        ]);
+
+        await pressButton('Unlock');
         expect(await findMessagesTab()).toBeOnTheScreen();
     });
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from './support/accountSteps';
 import { createDevice, launchApp, server } from './support/harness';
 import type { TestDevice } from './support/TestDevice';
 
@@ -15,13 +16,11 @@ beforeEach(async () => {
 });
 
 const listSessions = () => server.query('SELECT * FROM place_sessions');
-const pressButton = async (name: string | RegExp) =>
-    fireEvent.press(await screen.findByRole('button', { name }));
 
 async function fillForm(): Promise<void> {
     await device.launch(program.member);
     await pressButton('Share a place');
-    fireEvent.changeText(await screen.findByLabelText('Where are you?'), 'Monday meeting');
+    await fillField('Where are you?', 'Monday meeting');
 }
 
 async function submitForm(): Promise<void> {
@@ -92,7 +91,7 @@ describe('starting', () => {
         expect(screen.getByLabelText('Where are you?')).toHaveDisplayValue('Monday meeting');
     });
 
-    it('shares nothing when the member leaves before the fix arrives', async () => {
+    it('shares nothing and keeps the draft when the member leaves before the fix arrives', async () => {
         const { location } = device.services;
         let resolveFix: (() => void) | undefined;
         location.getPosition = () =>
@@ -104,7 +103,8 @@ describe('starting', () => {
         await pressButton('Back');
         await act(async () => resolveFix?.());
 
-        await screen.findByRole('button', { name: 'Share a place' });
+        await pressButton('Share a place');
+        expect(await screen.findByLabelText('Where are you?')).toHaveDisplayValue('Monday meeting');
         expect(await listSessions()).toEqual([]);
     });
 

@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
+import { RecordSyncStatus } from '@/components/sync/RecordSyncStatus';
 import { InlineError } from '@/components/ui/InlineError';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionCaption } from '@/components/ui/SectionCaption';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { SyncStatus } from '@/components/ui/SyncStatus';
 import { TimeRow } from '@/components/ui/TimeRow';
 import { useUpdateNotificationPrefs } from '@/hooks/mutations/useUpdateNotificationPrefs';
 import { useNotificationPrefs } from '@/hooks/queries/useNotificationPrefs';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useOutbox } from '@/hooks/useOutbox';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 
@@ -56,11 +55,9 @@ const STAFF_TOGGLES: Toggle[] = [
 export function NotificationSettingsSection(): ReactElement {
     const isMember = useCurrentUser().user.role === 'member';
     const isOnline = useIsOnline();
-    const outbox = useOutbox();
     const { query, prefs } = useNotificationPrefs();
     const update = useUpdateNotificationPrefs();
     const toggles = isMember ? MEMBER_TOGGLES : STAFF_TOGGLES;
-    const failedEntry = prefs?.failedEntry;
 
     return (
         <>
@@ -102,13 +99,7 @@ export function NotificationSettingsSection(): ReactElement {
                 }
             </QueryContent>
             {/* Online, a pending change would shift the rows below for a moment at each tap. */}
-            {prefs && (failedEntry || !isOnline) && (
-                <SyncStatus
-                    state={prefs.syncState}
-                    onRetry={failedEntry && (() => void outbox.retry(failedEntry.id))}
-                    onDiscard={failedEntry && (() => void outbox.discard(failedEntry.id))}
-                />
-            )}
+            {prefs && (prefs.failedEntry || !isOnline) && <RecordSyncStatus record={prefs} />}
         </>
     );
 }

@@ -44,7 +44,8 @@ export function PlaceForm({ title }: PlaceFormProps): ReactElement {
         initialValues: { label: '', note: '' },
         validationSchema,
         async onSubmit(values) {
-            if ((await startSession(values)) && navigation.isFocused()) {
+            await startSession(values);
+            if (navigation.isFocused()) {
                 haptics.playSuccess();
                 navigation.goBack();
             }

@@ -11,10 +11,10 @@ interface PlaceDetails {
 }
 
 /**
- * Returns a function that asks for permission, reads a position and starts a session. It resolves
- * to false, with nothing shared, when the calling component unmounts before the position arrives.
+ * Returns a function that asks for permission, reads a position and starts a session. It rejects,
+ * with nothing shared, when the calling component unmounts before the position arrives.
  */
-export function useStartPlaceSession(): (details: PlaceDetails) => Promise<boolean> {
+export function useStartPlaceSession(): (details: PlaceDetails) => Promise<void> {
     const services = useServices();
     const { api, queryClient, userId } = useUserSession();
     const isMountedRef = useRef(false);
@@ -30,7 +30,7 @@ export function useStartPlaceSession(): (details: PlaceDetails) => Promise<boole
         await services.location.requestPermission();
         const fix = await readPosition(services);
         if (!isMountedRef.current) {
-            return false;
+            throw new Error('The component unmounted before readPosition resolved.');
         }
         const queryKey = queryKeys.forMember('place', userId);
         try {
@@ -41,7 +41,6 @@ export function useStartPlaceSession(): (details: PlaceDetails) => Promise<boole
                 }),
             );
             queryClient.setQueryData(queryKey, status);
-            return true;
         } finally {
             // After a lost response the session can be open, and the member has to see that.
             void queryClient.invalidateQueries({ queryKey });
