@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
 import { Pill } from '@/components/ui/Pill';
-import { RowText } from '@/components/ui/RowText';
+import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { spacing, useIsCompactLayout } from '@/theme';
 import { formatTimeAgo } from '@/utils/dateFormat';
@@ -21,11 +21,12 @@ export function AlertHeader({ alert }: AlertHeaderProps): ReactElement {
         <View style={styles.header}>
             <View style={styles.row}>
                 <Avatar name={alert.memberName} size={40} />
-                <RowText
-                    isProminent
-                    title={alert.memberName}
-                    subtitle={formatTimeAgo(alert.lastOccurredAt, now)}
-                />
+                <View style={styles.text}>
+                    <Text variant="cardTitle" numberOfLines={2}>
+                        {alert.memberName}
+                    </Text>
+                    <Text variant="secondary">{formatTimeAgo(alert.lastOccurredAt, now)}</Text>
+                </View>
                 {!isStacked && pill}
             </View>
             {isStacked && pill}
@@ -34,6 +35,7 @@ export function AlertHeader({ alert }: AlertHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    text: { flex: 1 },
     header: { gap: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

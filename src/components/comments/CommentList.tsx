@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
 import { QueryContent } from '@/components/ui/QueryContent';
+import { SectionCaption } from '@/components/ui/SectionCaption';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useComments } from '@/hooks/queries/useComments';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -13,23 +16,33 @@ interface CommentListProps {
     checkInId: string;
 }
 
-export function CommentList({ memberId, checkInId }: CommentListProps): ReactElement | null {
+/** A member gets a captioned card, if there are comments. Staff get content for the check-in's card. */
+export function CommentList({ memberId, checkInId }: CommentListProps): ReactElement {
     const { user } = useCurrentUser();
     const query = useComments(memberId, checkInId);
-    const isStaff = user.role !== 'member';
-    if (!isStaff && query.data?.length === 0 && !query.isError) {
-        return null;
+    const items = query.data?.map((comment) => <CommentItem key={comment.id} comment={comment} />);
+
+    if (user.role === 'member') {
+        return (
+            <QueryContent query={query} subject="the comments" skeleton={<Skeleton width="60%" />}>
+                {(comments) =>
+                    comments.length > 0 && (
+                        <>
+                            <SectionCaption title="From your care team" />
+                            <Card>{items}</Card>
+                        </>
+                    )
+                }
+            </QueryContent>
+        );
     }
     return (
         <View style={styles.list}>
+            {Boolean(items?.length) && <Divider />}
             <QueryContent query={query} subject="the comments" skeleton={<Skeleton width="60%" />}>
-                {(comments) =>
-                    comments.map((comment) => <CommentItem key={comment.id} comment={comment} />)
-                }
+                {() => items}
             </QueryContent>
-            {isStaff && (
-                <CommentComposer key={checkInId} memberId={memberId} checkInId={checkInId} />
-            )}
+            <CommentComposer key={checkInId} memberId={memberId} checkInId={checkInId} />
         </View>
     );
 }

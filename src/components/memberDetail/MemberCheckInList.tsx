@@ -58,7 +58,7 @@ export function MemberCheckInList({
                 <EmptyState
                     icon="stats-chart"
                     title="No check-ins yet."
-                    message="Their mood, cravings and notes will show here."
+                    message="Their mood, cravings and notes will show here after their first check-in."
                 />
             }
             onRefresh={onRefresh}

@@ -40,7 +40,7 @@ export function MemberDetailScreen({
                     <EmptyState
                         icon="person-remove"
                         title="This member isn't on your roster."
-                        message="They may have moved to another coach or house. Your administrator can tell you more."
+                        message="They may have moved to another coach or house."
                         action={{ label: 'Go back', onPress: () => navigation.goBack() }}
                     />
                 </ScrollContent>
