@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import type { Schemas } from '@/api/types';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useResendInvite, useRevokeInvite } from '@/hooks/mutations/useInviteMutations';
+import { useNow } from '@/hooks/useNow';
+import { getAdminErrorMessage } from '@/utils/admin/adminErrors';
+import { formatDateTime } from '@/utils/dateFormat';
+import { ButtonPair } from '../ButtonPair';
+import { MutationError } from '../MutationError';
+import { InviteLinkActions } from './InviteLinkActions';
+
+interface InviteCardProps {
+    invite: NonNullable<Schemas['Person']['invite']>;
+}
+
+export function InviteCard({ invite }: InviteCardProps): ReactElement {
+    const now = useNow();
+    const resend = useResendInvite(invite.id);
+    const revoke = useRevokeInvite(invite.id);
+    const [isRevoking, setIsRevoking] = useState(false);
+    const isPending = invite.status === 'pending';
+    const resendButton = {
+        label: isPending ? 'Resend' : 'Send a new invite',
+        isLoading: resend.isPending,
+        onPress: () => resend.mutate(),
+    };
+
+    function closeDialog(): void {
+        setIsRevoking(false);
+        revoke.reset();
+    }
+
+    return (
+        <Card>
+            <Text variant="cardTitle" role="heading">
+                {isPending ? 'Waiting for them to join' : 'Their link no longer works'}
+            </Text>
+            <Text color="secondary">
+                {isPending
+                    ? `Link expires: ${formatDateTime(invite.expiresAt, now)}. Resending replaces it, and gives you a new one to share.`
+                    : 'A new invite emails them a link, which you can also share.'}
+            </Text>
+            <MutationError mutation={resend} />
+            {isPending ? (
+                <ButtonPair
+                    primary={resendButton}
+                    secondary={{ label: 'Revoke', onPress: () => setIsRevoking(true) }}
+                />
+            ) : (
+                <Button {...resendButton} size="compact" />
+            )}
+            {resend.data && (
+                <Sheet isVisible title="New invite sent" onClose={resend.reset}>
+                    <Text color="secondary">
+                        We’re emailing it to {resend.data.email}. Earlier links no longer work.
+                    </Text>
+                    <InviteLinkActions invite={resend.data} />
+                </Sheet>
+            )}
+            <ConfirmDialog
+                isVisible={isRevoking}
+                title="Revoke this invite?"
+                message="Their link stops working. You can send a new invite later."
+                confirmLabel="Revoke invite"
+                isDestructive
+                isLoading={revoke.isPending}
+                errorMessage={getAdminErrorMessage(revoke.error)}
+                onConfirm={() => revoke.mutate(undefined, { onSuccess: closeDialog })}
+                onCancel={closeDialog}
+            />
+        </Card>
+    );
+}

@@ -1,0 +1,56 @@
+import { string } from 'yup';
+import type { Schemas } from '@/api/types';
+import { TEXT_LIMITS } from '../limits';
+import { createRequiredTextSchema } from '../validation';
+
+const MINUTES_PER_HOUR = 60;
+const MAXIMUM_PHONE_LENGTH = 32;
+const PHONE_MESSAGE = 'Use digits, such as 988 or +1 555 010 0199.';
+
+/** Index 0 is ISO weekday 1. */
+export const WEEKDAY_NAMES = [
+    'Monday',
+    'Tuesday',
+    'Wednesday',
+    'Thursday',
+    'Friday',
+    'Saturday',
+    'Sunday',
+];
+
+export const requiredNameSchema = createRequiredTextSchema(TEXT_LIMITS.name, 'Enter a name.');
+
+/** The server applies the same pattern. */
+export const phoneSchema = string()
+    .trim()
+    .max(MAXIMUM_PHONE_LENGTH, PHONE_MESSAGE)
+    .matches(/^\+?[ ().-]*(\d[ ().-]*){2,}$/, { message: PHONE_MESSAGE, excludeEmptyString: true });
+
+/** "New York" for America/New_York. */
+export function getTimezoneCity(timezone: string): string {
+    return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+/** "UTC−5" or "UTC+5:30". */
+function formatUtcOffset(offsetMinutes: number): string {
+    const hours = Math.floor(Math.abs(offsetMinutes) / MINUTES_PER_HOUR);
+    const minutes = Math.abs(offsetMinutes) % MINUTES_PER_HOUR;
+    return `UTC${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
+}
+
+/** Lists `currentName` first, then the other zones from the nearest offset to the farthest. */
+export function createTimezoneOptions(
+    timezones: Schemas['TimezoneOption'][],
+    currentName: string,
+): { value: string; label: string; description: string }[] {
+    const currentOffset = timezones.find(({ name }) => name === currentName)?.offsetMinutes ?? 0;
+    const getDistance = ({ name, offsetMinutes }: Schemas['TimezoneOption']): number =>
+        name === currentName ? -1 : Math.abs(offsetMinutes - currentOffset);
+    return [...timezones]
+        .sort((first, second) => getDistance(first) - getDistance(second))
+        .map(({ name, genericName, offsetMinutes }) => ({
+            value: name,
+            label: getTimezoneCity(name),
+            description: `${genericName} · ${formatUtcOffset(offsetMinutes)}`,
+        }));
+}
