@@ -17,6 +17,7 @@ export const AUDIT_ACTIONS = [
     'house_deleted',
     'organization_updated',
     'deletion_opened',
+    'deletion_cancelled',
     'deletion_completed',
 ] as const;
 
