@@ -12,7 +12,8 @@ const DEPENDENT_RESOURCES: Partial<Record<ChangedResource, Resource[]>> = {
     deletionRequests: ['people'],
     houses: ['me', 'roster', 'member', 'people'],
     me: ['roster'],
-    member: ['roster', 'alerts', 'conversations', 'people', 'houses'],
+    member: ['roster', 'alerts', 'conversations', 'messages'],
+    people: ['houses'],
     sobriety: ['roster', 'member'],
 };
 

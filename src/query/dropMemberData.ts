@@ -1,11 +1,24 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import { ApiError } from '@/api/errors';
-import type { PagedList } from './pagedList';
+import { getListItems, removeListItems, type PagedList } from './pagedList';
 import { getKeyMemberId, queryKeys } from './queryKeys';
 
 const MEMBER_LIST_RESOURCES = ['roster', 'alerts', 'conversations'] as const;
 
-type MemberList = Partial<PagedList<{ id: string; memberId?: string }>>;
+/** A roster row's `id` is its member's. */
+interface MemberRow {
+    id: string;
+    memberId?: string;
+}
+
+function getRowMemberId({ id, memberId }: MemberRow): string {
+    return memberId ?? id;
+}
+
+/** The list resources also have queries that hold only a count. */
+function isPagedList({ state }: Query): boolean {
+    return typeof state.data === 'object' && state.data !== null && 'pages' in state.data;
+}
 
 /** The members of whom the cache holds anything: a query of their own, or a row in a list. */
 export function listCachedMemberIds(queryClient: QueryClient): string[] {
@@ -14,10 +27,11 @@ export function listCachedMemberIds(queryClient: QueryClient): string[] {
         .findAll({ predicate: ({ state }) => state.data !== undefined })
         .flatMap(({ queryKey }) => getKeyMemberId(queryKey) ?? []);
     const rowIds = MEMBER_LIST_RESOURCES.flatMap((resource) =>
-        queryClient.getQueriesData<MemberList>({ queryKey: queryKeys.forResource(resource) }),
-    )
-        .flatMap(([, list]) => list?.pages ?? [])
-        .flatMap(({ items }) => items.map(({ id, memberId }) => memberId ?? id));
+        queryClient.getQueriesData<PagedList<MemberRow>>({
+            queryKey: queryKeys.forResource(resource),
+            predicate: isPagedList,
+        }),
+    ).flatMap(([, list]) => getListItems(list).map(getRowMemberId));
     return [...new Set([...keyIds, ...rowIds])];
 }
 
@@ -46,6 +60,11 @@ export function dropMemberData(queryClient: QueryClient, ...memberIds: string[])
             queryKey,
             predicate: (query) => query.getObserversCount() === 0,
         });
+        // A mounted list may not refetch for a while: it can be hidden, or the phone offline.
+        queryClient.setQueriesData<PagedList<MemberRow>>(
+            { queryKey, predicate: isPagedList },
+            (list) => removeListItems(list, (row) => droppedIds.has(getRowMemberId(row))),
+        );
         void queryClient.invalidateQueries({ queryKey });
     }
 }

@@ -1,3 +1,6 @@
-import type { FeatureScreens } from '../stack';
+import { ConversationScreen } from '@/screens/staff/ConversationScreen';
+import { Stack, type FeatureScreens } from '../stack';
 
-export const messageScreens: FeatureScreens = {};
+export const messageScreens: FeatureScreens = {
+    staff: <Stack.Screen name="Conversation" component={ConversationScreen} />,
+};
