@@ -88,6 +88,7 @@ BEGIN
             ('notification_prefs', 'notificationPrefs', 'owner', 'user_id'),
             ('deletion_requests', 'deletionRequests', 'owner', 'user_id'),
             ('deletion_requests', 'deletionRequests', 'admins', 'org_id'),
+            ('users', 'people', 'admins', 'org_id'),
             ('invites', 'people', 'admins', 'org_id'),
             ('audit_events', 'auditLog', 'admins', 'org_id'),
             ('houses', 'houses', 'organization', 'org_id'),
@@ -110,8 +111,8 @@ CALL create_change_triggers('users', 'publish', 'publish_user_change()');
 CREATE TRIGGER publish_delete AFTER DELETE ON sessions REFERENCING OLD TABLE AS changed_rows
     FOR EACH STATEMENT EXECUTE FUNCTION publish_session_end();
 
--- Authenticates each of requests, a JSON array of {tokenHash, userIds}, and returns those of its
--- userIds that the policy on users lets that session see; without userIds, all of its members.
+-- Authenticates each of requests, a JSON array of {tokenHash, userIds}, and returns the members
+-- in userIds whom the policy on users lets that session see; without userIds, all whom it sees.
 -- A session that is not an active user's has no row. One call serves a whole batch of deliveries.
 CREATE FUNCTION check_session_scopes(requests jsonb, request_time timestamptz)
 RETURNS TABLE (request_index integer, caller_role user_role, visible_ids uuid[])
@@ -132,7 +133,9 @@ BEGIN
         IF requested_ids IS NULL AND caller_role <> 'member' THEN
             visible_ids := ARRAY(SELECT id FROM users WHERE role = 'member');
         ELSIF cardinality(requested_ids) > 0 THEN
-            visible_ids := ARRAY(SELECT id FROM users WHERE id = ANY (requested_ids));
+            visible_ids := ARRAY(
+                SELECT id FROM users WHERE id = ANY (requested_ids) AND role = 'member'
+            );
         ELSE
             visible_ids := '{}';
         END IF;

@@ -58,7 +58,7 @@ export class ConnectionRegistry {
     }
 
     addMember(connection: Connection, memberId: string): void {
-        if (memberId !== connection.userId) {
+        if (connection.role !== 'member') {
             connection.memberIds.add(memberId);
             this.staffByMemberId.add(memberId, connection);
         }

@@ -1,47 +1,71 @@
 import { sql } from 'kysely';
+import type { Database } from '../../db/database.ts';
 import type { Job } from '../../jobs/job.ts';
 
+interface UnreadMessage {
+    recipientId: string;
+    messageId: string;
+    /** Null for the member's own message. */
+    staffSenderId: string | null;
+}
+
 /**
- * Notifies the member of the newest staff message, and the responsible staff of the member's newest
- * one, unless they have read it. The notification replaces the recipient's earlier one about this
- * conversation, so the bell lists a conversation once. schedule_message_notifications enqueues it.
+ * For the member, finds the newest staff message, and for each of the responsible staff, the
+ * member's newest one, unless they have read it or have been notified of it.
  */
+async function listUnnotifiedMessages(db: Database, memberId: string): Promise<UnreadMessage[]> {
+    const { rows } = await sql<UnreadMessage>`
+        SELECT recipient_id, newest.*
+        FROM unnest(get_responsible_staff_ids(${memberId}) || ${memberId}::uuid) AS recipient_id
+        LEFT JOIN conversation_reads reads
+            ON reads.member_id = ${memberId} AND reads.reader_id = recipient_id
+        CROSS JOIN LATERAL (
+            SELECT id AS message_id, nullif(sender_id, member_id) AS staff_sender_id FROM messages
+            WHERE member_id = ${memberId}
+                AND sequence > coalesce(reads.last_read_sequence, 0)
+                AND (sender_id = member_id) <> (recipient_id = member_id)
+            ORDER BY sequence DESC LIMIT 1
+        ) newest
+        WHERE NOT EXISTS (
+            SELECT FROM notifications
+            WHERE user_id = recipient_id AND member_id = ${memberId} AND subject_id = message_id
+        )`.execute(db);
+    return rows;
+}
+
+/** Replaces the recipient's earlier notification, so that the bell lists a conversation once. */
+async function replaceNotification(
+    db: Database,
+    memberId: string,
+    { recipientId, messageId, staffSenderId }: UnreadMessage,
+    now: Date,
+): Promise<void> {
+    const isAboutConversation = sql`user_id = ${recipientId} AND kind = 'message' AND member_id = ${memberId}`;
+    await sql`DELETE FROM notifications WHERE ${isAboutConversation}`.execute(db);
+    await sql`SELECT create_notifications(${[recipientId]}, 'message', ${memberId}, ${messageId}, ${now})`.execute(
+        db,
+    );
+    // create_notifications takes the caller as the actor, and a job has none.
+    await sql`UPDATE notifications SET actor_id = ${staffSenderId} WHERE ${isAboutConversation}`.execute(
+        db,
+    );
+}
+
+/** The SQL function schedule_message_notifications enqueues this job. */
 export const notifyUnreadMessagesJob: Job<{ memberId: string }> = {
     name: 'notify_unread_messages',
     async run({ memberId }, { ownerDb, clock }) {
         await ownerDb.transaction().execute(async (db) => {
+            // The lock excludes a concurrent read, and another run of this job.
             await db
                 .selectFrom('conversations')
                 .select('id')
                 .where('memberId', '=', memberId)
                 .forNoKeyUpdate()
                 .execute();
-            await sql`
-                WITH unnotified AS (
-                    SELECT recipient_id, newest.id AS message_id
-                    FROM unnest(get_responsible_staff_ids(${memberId}) || ${memberId}::uuid)
-                        AS recipient_id
-                    LEFT JOIN conversation_reads reads
-                        ON reads.member_id = ${memberId} AND reads.reader_id = recipient_id
-                    CROSS JOIN LATERAL (
-                        SELECT id FROM messages
-                        WHERE member_id = ${memberId}
-                            AND sequence > coalesce(reads.last_read_sequence, 0)
-                            AND (sender_id = member_id) <> (recipient_id = member_id)
-                        ORDER BY sequence DESC LIMIT 1
-                    ) newest
-                    WHERE NOT EXISTS (
-                        SELECT FROM notifications
-                        WHERE user_id = recipient_id AND member_id = ${memberId}
-                            AND subject_id = newest.id
-                    )
-                ), replaced AS (
-                    DELETE FROM notifications USING unnotified
-                    WHERE user_id = recipient_id AND kind = 'message' AND member_id = ${memberId}
-                )
-                SELECT create_notifications(
-                    ARRAY[recipient_id], 'message', ${memberId}, message_id, ${clock.now()}
-                ) FROM unnotified`.execute(db);
+            for (const message of await listUnnotifiedMessages(db, memberId)) {
+                await replaceNotification(db, memberId, message, clock.now());
+            }
         });
     },
 };
