@@ -82,6 +82,10 @@ export class TestServer {
         return this.process.apiUrl;
     }
 
+    get databaseUrl(): string {
+        return this.process.databaseUrl;
+    }
+
     async start(): Promise<void> {
         this.process = await spawnTestServer();
     }

@@ -8,6 +8,7 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 export interface TestServerProcess {
     apiUrl: string;
     controlUrl: string;
+    databaseUrl: string;
     stop(): Promise<void>;
 }
 

@@ -48,6 +48,7 @@ await runEntryPoint(async () => {
             JSON.stringify({
                 apiUrl: `http://${HOST}:${server.port}`,
                 controlUrl: `http://${HOST}:${controlPort}`,
+                databaseUrl: database.databaseUrl,
             }),
         );
         await stopRequest;
