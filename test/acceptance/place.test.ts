@@ -47,7 +47,7 @@ it('Acceptance check 9: with location denied, no session is created and the expl
     expect(await screen.findByText(/needs your location while the app is open/)).toBeOnTheScreen();
     expect(await listSessions()).toEqual([]);
 
-    await pressButton('Settings');
+    await pressButton('Open settings');
     expect(device.services.links.settingsOpenCount).toBe(1);
 });
 
@@ -81,14 +81,16 @@ describe('starting', () => {
         expect(await screen.findByText('Location is off on this phone')).toBeOnTheScreen();
     });
 
-    it('keeps the label when the fix times out', async () => {
+    it('starts with the typed label when a timed-out fix is retried', async () => {
         device.services.location.position = null;
         await submitForm();
         await waitFor(() => expect(device.services.location.readCount).toBe(1));
         await device.advanceTime(21_000);
+        await screen.findByText('We couldn’t find your location');
 
-        expect(await screen.findByText('We couldn’t find your location')).toBeOnTheScreen();
-        expect(screen.getByLabelText('Where are you?')).toHaveDisplayValue('Monday meeting');
+        device.services.location.position = { lat: 41, lng: -74, accuracyM: 30 };
+        await pressButton('Try again');
+        expect(await screen.findByText('At Monday meeting')).toBeOnTheScreen();
     });
 
     it('shares nothing and keeps the draft when the member leaves before the fix arrives', async () => {
