@@ -3,6 +3,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useToast } from '@/components/ui/useToast';
 import { useDeletionAction, type DeletionAction } from '@/hooks/mutations/useDeletionAction';
 import { getErrorMessage } from '@/utils/errorMessages';
+import { DELETION_ERROR_MESSAGES } from './deletionErrors';
 
 const WORDING = {
     open: {
@@ -28,12 +29,6 @@ const WORDING = {
         cancelLabel: 'Not now',
         toast: 'Deletion cancelled',
     },
-};
-
-const ERROR_MESSAGES = {
-    last_admin: 'Your program needs an administrator. Make someone else one first.',
-    user_not_deactivated: 'This person is active again, so only they can ask for deletion.',
-    not_found: 'This was already cancelled or completed.',
 };
 
 interface DeletionActionDialogProps {
@@ -66,7 +61,9 @@ export function DeletionActionDialog({
             isDestructive={action.type !== 'withdraw'}
             isLoading={mutation.isPending}
             errorMessage={
-                mutation.error ? getErrorMessage(mutation.error, ERROR_MESSAGES) : undefined
+                mutation.error
+                    ? getErrorMessage(mutation.error, DELETION_ERROR_MESSAGES)
+                    : undefined
             }
             onConfirm={() => mutation.mutate(action, { onSuccess: finishAction })}
             onCancel={onClose}

@@ -1,25 +1,25 @@
 import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { hasErrorCode } from '@/api/errors';
+import { getFieldErrorMessage } from '@/components/account/accountErrors';
+import { PasswordField } from '@/components/account/PasswordField';
+import { SubmitError } from '@/components/account/SubmitError';
 import { FormFrame } from '@/components/layout/FormFrame';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/FormTextField';
 import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import { useOwnDeletionActions } from '@/hooks/mutations/useOwnDeletionActions';
 import { usePasswordForm } from '@/hooks/usePasswordForm';
 import { useToday } from '@/hooks/useToday';
+import { passwordSchema } from '@/utils/accountValidation';
 import { formatLongDate } from '@/utils/dateFormat';
-import { getErrorMessage } from '@/utils/errorMessages';
 import { addLocalDays } from '@/utils/localDates';
+import { DELETION_ERROR_MESSAGES } from './deletionErrors';
 import { DeletionSummary } from './DeletionSummary';
 
 const WAITING_DAY_COUNT = 30;
-const VALIDATION_SCHEMA = object({ password: string().required('Enter your password.') });
-const ERROR_MESSAGES = {
-    last_admin: 'Your program needs an administrator. Make someone else one first.',
-};
+const VALIDATION_SCHEMA = object({ password: passwordSchema });
 
 interface DeletionRequestFormProps {
     title: string;
@@ -33,18 +33,20 @@ export function DeletionRequestForm({ title }: DeletionRequestFormProps): ReactE
         validationSchema: VALIDATION_SCHEMA,
         onSubmit: ({ password }) => requestDeletion(password),
     });
-    const isPasswordWrong = hasErrorCode(form.submitError, 'wrong_password');
+    const submitForm = (): void => void form.submitForm();
 
     const footer = (
         <>
-            {form.submitError !== null && !isPasswordWrong && (
-                <InlineError message={getErrorMessage(form.submitError, ERROR_MESSAGES)} />
+            {hasErrorCode(form.submitError, 'last_admin') ? (
+                <InlineError message={DELETION_ERROR_MESSAGES.last_admin} />
+            ) : (
+                <SubmitError error={form.submitError} onRetry={submitForm} />
             )}
             <Button
                 label="Request deletion"
                 variant="destructive"
                 isLoading={form.isSubmitting}
-                onPress={form.submit}
+                onPress={submitForm}
             />
         </>
     );
@@ -60,14 +62,11 @@ export function DeletionRequestForm({ title }: DeletionRequestFormProps): ReactE
                     your mind. After that, it can’t be undone.
                 </Text>
                 <DeletionSummary />
-                <FormTextField
-                    name="password"
+                <PasswordField
                     label="Your password"
-                    isPassword
-                    autoComplete="current-password"
                     returnKeyType="done"
-                    error={isPasswordWrong ? 'That password isn’t right.' : undefined}
-                    onSubmitEditing={form.submit}
+                    error={getFieldErrorMessage(form.submitError, 'password')}
+                    onSubmitEditing={submitForm}
                 />
             </FormFrame>
         </FormikProvider>

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { StackFrame } from '@/components/layout/StackFrame';
 import { DeletionRequestForm } from '@/components/privacy/DeletionRequestForm';
 import { PendingDeletion } from '@/components/privacy/PendingDeletion';
-import { QueryContent } from '@/components/ui/QueryContent';
+import { QueryError } from '@/components/ui/QueryError';
+import { QueryFallback } from '@/components/ui/QueryFallback';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { useOwnDeletion } from '@/hooks/queries/useOwnDeletion';
 
 const TITLE = 'Data deletion';
+const SUBJECT = 'your deletion status';
 
 export function DataDeletionScreen(): ReactElement {
     const query = useOwnDeletion();
@@ -15,13 +17,12 @@ export function DataDeletionScreen(): ReactElement {
         return (
             <StackFrame title={TITLE}>
                 <ScrollContent>
-                    <QueryContent
-                        query={query}
-                        subject="this page"
+                    <QueryError query={query} subject={SUBJECT} />
+                    <QueryFallback
+                        isError={query.isError}
+                        subject={SUBJECT}
                         skeleton={<SkeletonCards count={2} />}
-                    >
-                        {() => null}
-                    </QueryContent>
+                    />
                 </ScrollContent>
             </StackFrame>
         );
