@@ -103,6 +103,7 @@ describe('saving a daily check-in', () => {
         ['mood', 2.5],
         ['craving', 11],
         ['sleepHours', 7.25],
+        ['sleepHours', 1e-181],
         ['note', 'a'.repeat(2_001)],
         ['note', 'a\0b'],
         ['wins', 'Weekly only'],

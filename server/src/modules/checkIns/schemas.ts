@@ -14,7 +14,13 @@ const reflectionSchema = createTextSchema(1_000);
 const scoreFields = {
     mood: z.int().min(1).max(5),
     craving: z.int().min(0).max(10),
-    sleepHours: z.number().min(0).max(24).multipleOf(0.5),
+    // multipleOf tolerates a rounding error, which would admit a value that underflows in PostgreSQL.
+    sleepHours: z
+        .number()
+        .min(0)
+        .max(24)
+        .refine((hours) => Number.isInteger(hours * 2), 'Expected a multiple of 0.5')
+        .meta({ multipleOf: 0.5 }),
 };
 
 export const checkInInputSchema = z
