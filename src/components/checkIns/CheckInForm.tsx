@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { FormFrame } from '@/components/layout/FormFrame';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { Footnote } from '@/components/ui/Footnote';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { InlineError } from '@/components/ui/InlineError';
+import { Text } from '@/components/ui/Text';
 import { useSaveCheckIn } from '@/hooks/mutations/useSaveCheckIn';
 import type { CheckInItem } from '@/hooks/queries/useCheckIns';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -54,8 +54,7 @@ export function CheckInForm({ kind, checkIns, onSaved }: CheckInFormProps): Reac
         getPeriodKey({ kind, localDate: values.startedDate }) !==
         getPeriodKey({ kind, localDate: today });
     const isEarlierDraft = values.startedDate !== form.initialValues.startedDate;
-    // Beside the button, because the field with the error can be scrolled out of view.
-    const validationError = form.submitCount > 0 ? Object.values(form.errors)[0] : undefined;
+    const hasSubmitted = form.submitCount > 0;
 
     return (
         <FormikProvider value={form}>
@@ -64,7 +63,12 @@ export function CheckInForm({ kind, checkIns, onSaved }: CheckInFormProps): Reac
                 dismissal="close"
                 footer={
                     <>
-                        {validationError ? <FieldError message={validationError} /> : null}
+                        {/* The field with the error can be scrolled out of view. */}
+                        {hasSubmitted && !form.isValid && (
+                            <Text variant="secondary" align="center">
+                                Not saved yet. Check your answers above.
+                            </Text>
+                        )}
                         {form.submitError !== null && (
                             <InlineError
                                 message={getErrorMessage(form.submitError)}
@@ -95,6 +99,7 @@ export function CheckInForm({ kind, checkIns, onSaved }: CheckInFormProps): Reac
                 <MoodField
                     label={wording.moodLabel}
                     value={values.mood}
+                    error={hasSubmitted ? form.errors.mood : undefined}
                     onChange={(mood) => void setFieldValue('mood', mood)}
                 />
                 <CravingField

@@ -7,8 +7,8 @@ import { RowFrame } from '@/components/ui/RowFrame';
 import { Text } from '@/components/ui/Text';
 import type { CheckInItem } from '@/hooks/queries/useCheckIns';
 import { iconSizes, spacing } from '@/theme';
-import { describeScores, formatScores } from '@/utils/checkIns';
-import { formatWeekdayDate } from '@/utils/dateFormat';
+import { CHECK_IN_TITLES, describeScores, formatScores } from '@/utils/checkIns';
+import { formatShortDate, formatWeekdayDate } from '@/utils/dateFormat';
 import { formatCount } from '@/utils/text';
 
 interface CheckInRowProps {
@@ -26,10 +26,11 @@ const SYNC_PILLS = {
 
 export function CheckInRow({ checkIn, today, onPress }: CheckInRowProps): ReactElement {
     const { kind, localDate, commentCount } = checkIn;
-    const title = localDate === today ? 'Today' : formatWeekdayDate(localDate, today);
+    const day = localDate === today ? 'Today' : formatWeekdayDate(localDate, today);
+    const isWeekly = kind === 'weekly';
     const syncPill = SYNC_PILLS[checkIn.syncState];
     const label = [
-        title,
+        day,
         `${kind} check-in`,
         describeScores(checkIn),
         commentCount > 0 && formatCount(commentCount, 'comment'),
@@ -40,10 +41,10 @@ export function CheckInRow({ checkIn, today, onPress }: CheckInRowProps): ReactE
         <RowFrame label={label.filter(Boolean).join(', ')} onPress={onPress}>
             <MoodFace mood={checkIn.mood} />
             <View style={styles.text}>
-                <Text variant="cardTitle">{title}</Text>
+                <Text variant="cardTitle">{isWeekly ? CHECK_IN_TITLES.weekly : day}</Text>
                 <Text variant="secondary">
-                    {kind === 'weekly'
-                        ? `Weekly · ${formatScores(checkIn)}`
+                    {isWeekly
+                        ? `${formatShortDate(localDate, today)} · ${formatScores(checkIn)}`
                         : formatScores(checkIn)}
                 </Text>
                 {syncPill && <Pill {...syncPill} style={styles.syncPill} />}

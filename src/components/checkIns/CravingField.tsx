@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         columnGap: spacing.md,
     },
-    slider: { height: sizes.touchTarget },
+    slider: { height: sizes.touchTarget, marginVertical: -spacing.xxs },
 });

@@ -61,6 +61,6 @@ export function MoodCalendarDay({ day, today, onSelect }: MoodCalendarDayProps):
 }
 
 const styles = StyleSheet.create({
-    cell: { width: CALENDAR_CELL_WIDTH, height: 58, alignItems: 'center', gap: spacing.xxs },
+    cell: { width: CALENDAR_CELL_WIDTH, height: 62, alignItems: 'center', gap: spacing.xxs },
     future: { opacity: 0.3 },
 });

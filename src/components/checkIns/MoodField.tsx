@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/FieldError';
 import { MoodFace } from '@/components/ui/MoodFace';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -19,9 +20,10 @@ interface MoodFieldProps {
     label: string;
     value: number | null;
     onChange: (mood: number) => void;
+    error?: string;
 }
 
-export function MoodField({ label, value, onChange }: MoodFieldProps): ReactElement {
+export function MoodField({ label, value, onChange, error }: MoodFieldProps): ReactElement {
     const styles = useStyles();
     const selectMood = useSelectionHandler(onChange);
     const faceSize = useIsCompactLayout() ? 42 : 48;
@@ -62,6 +64,7 @@ export function MoodField({ label, value, onChange }: MoodFieldProps): ReactElem
                     );
                 })}
             </View>
+            {error ? <FieldError message={error} /> : null}
         </Card>
     );
 }

@@ -12,7 +12,7 @@ interface TrendCardProps {
 export function TrendCard({ memberId }: TrendCardProps): ReactElement | null {
     const { query, checkIns } = useCheckIns(memberId);
     if (checkIns.length > 0) {
-        return <TrendChart checkIns={checkIns} />;
+        return <TrendChart checkIns={checkIns} isRangeInCard />;
     }
     return query.isPending ? (
         <SkeletonGroup>

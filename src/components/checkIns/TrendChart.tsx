@@ -25,6 +25,8 @@ interface TrendChartProps {
     checkIns: readonly CheckInItem[];
     /** A control beside the legend. */
     action?: ReactNode;
+    /** For a screen that has its own segments directly above. */
+    isRangeInCard?: boolean;
 }
 
 const WEEK_DAY_COUNT = 7;
@@ -64,7 +66,11 @@ function createTicks(days: CheckInDay[]): ChartTick[] {
 }
 
 /** The range segments, the mood and cravings chart, and the averages of the daily `checkIns`. */
-export function TrendChart({ checkIns, action }: TrendChartProps): ReactElement {
+export function TrendChart({
+    checkIns,
+    action,
+    isRangeInCard = false,
+}: TrendChartProps): ReactElement {
     const today = useToday();
     const [dayCount, setDayCount] = useState(WEEK_DAY_COUNT);
     const days = useMemo(
@@ -73,15 +79,18 @@ export function TrendChart({ checkIns, action }: TrendChartProps): ReactElement 
     );
     const series = useMemo(() => createSeries(days), [days]);
     const { checkInCount, averages } = summarizeTrend(days);
+    const rangeControl = (
+        <SegmentedPills
+            label="Chart range"
+            options={RANGE_OPTIONS}
+            value={dayCount}
+            onChange={setDayCount}
+        />
+    );
 
     return (
         <View style={styles.trend}>
-            <SegmentedPills
-                label="Chart range"
-                options={RANGE_OPTIONS}
-                value={dayCount}
-                onChange={setDayCount}
-            />
+            {!isRangeInCard && rangeControl}
             <Card>
                 <View style={styles.header}>
                     <ChartLegend series={series} />
@@ -108,6 +117,7 @@ export function TrendChart({ checkIns, action }: TrendChartProps): ReactElement 
                         { label: 'Check-ins', value: `${checkInCount} of ${dayCount}` },
                     ]}
                 />
+                {isRangeInCard && rangeControl}
             </Card>
         </View>
     );

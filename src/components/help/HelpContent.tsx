@@ -34,7 +34,7 @@ export function HelpContent({ hasPrivateContent }: HelpContentProps): ReactEleme
                 title="Crisis line"
                 description={
                     crisisPhone === US_HELP_NUMBERS.crisisPhone
-                        ? 'US number. Free and confidential, day and night.'
+                        ? 'US number. Free, day and night.'
                         : 'When you need someone to talk to.'
                 }
                 phoneNumber={crisisPhone}
@@ -42,14 +42,14 @@ export function HelpContent({ hasPrivateContent }: HelpContentProps): ReactEleme
             <CallCard
                 icon="medkit"
                 title="Emergency"
-                description={`${emergencyPhone === US_HELP_NUMBERS.emergencyPhone ? 'US number. ' : ''}If you or someone else is in danger.`}
+                description={`${emergencyPhone === US_HELP_NUMBERS.emergencyPhone ? 'US number. ' : ''}If anyone is in danger.`}
                 phoneNumber={emergencyPhone}
             />
             {visibleUser?.organization.programPhone ? (
                 <CallCard
                     icon="people"
                     title={visibleUser.organization.name}
-                    description="Your program. It may not answer at all hours."
+                    description="Your program’s phone."
                     phoneNumber={visibleUser.organization.programPhone}
                 />
             ) : null}

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GradientCard } from '@/components/sobriety/GradientCard';
 import { SoberDayCard } from '@/components/sobriety/SoberDayCard';
 import { SobrietySyncStatus } from '@/components/sobriety/SobrietySyncStatus';
-import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import type { Sobriety } from '@/hooks/queries/useSobriety';
 import { useClockValue } from '@/hooks/useClockValue';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { radii, spacing } from '@/theme';
+import { createThemedStyles, radii, spacing } from '@/theme';
 import { formatGreeting } from '@/utils/greeting';
 
 interface SobrietySectionProps {
@@ -21,6 +21,7 @@ interface SobrietySectionProps {
 const CARD_HEIGHT = 164;
 
 export function SobrietySection({ sobriety }: SobrietySectionProps): ReactElement {
+    const styles = useStyles();
     const navigation = useNavigation();
     const { displayName } = useCurrentUser().user;
     const greeting = useClockValue((now) => formatGreeting(displayName, now));
@@ -60,21 +61,30 @@ export function SobrietySection({ sobriety }: SobrietySectionProps): ReactElemen
                         : 'Your day count will show here once it has loaded.'}
                 </Text>
                 {hasNoDate && (
-                    <Button
+                    <Touchable
                         label="Set start date"
-                        variant="surface"
-                        size="compact"
-                        icon="calendar-outline"
                         onPress={() => navigation.navigate('SobrietyForm', { mode: 'set' })}
                         style={styles.button}
-                    />
+                    >
+                        <Text variant="link" style={styles.buttonLabel}>
+                            Set start date
+                        </Text>
+                    </Touchable>
                 )}
             </View>
         </GradientCard>
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
     prompt: { flexShrink: 1, alignItems: 'flex-start', gap: spacing.xs },
-    button: { marginTop: spacing.sm },
-});
+    // White in both themes, because the gradient does not change with the theme.
+    button: {
+        justifyContent: 'center',
+        marginTop: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        borderRadius: radii.control,
+        backgroundColor: colors.onFillText,
+    },
+    buttonLabel: { color: colors.soberCardEnd },
+}));

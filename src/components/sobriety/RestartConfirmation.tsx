@@ -41,7 +41,7 @@ export function RestartConfirmation({ dayCount }: RestartConfirmationProps): Rea
                 icon="leaf"
                 tone="success"
                 title={title}
-                message="Your new date is saved. It takes courage to start again, and you don’t have to do it alone."
+                message="Your new date is saved. You don’t have to do this alone."
             />
         </FormFrame>
     );

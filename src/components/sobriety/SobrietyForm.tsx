@@ -16,7 +16,7 @@ import { spacing } from '@/theme';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { countDaysBetween } from '@/utils/localDates';
 import { getStartDateError, getTargetIndex, type SobrietyFormMode } from '@/utils/sobriety';
-import { formatCount } from '@/utils/text';
+import { SoberDayCard } from './SoberDayCard';
 
 interface SobrietyFormProps {
     mode: SobrietyFormMode;
@@ -43,17 +43,10 @@ const WORDING = {
     restart: {
         title: 'Start again',
         heading: 'When is your new start?',
-        explanation: 'Your days so far stay in your history and in your total.',
+        explanation: 'The days you have so far stay in your history. They also stay in your total.',
         submitLabel: 'Save new date',
     },
 };
-
-function formatDayCountHint(dayCount: number): string | undefined {
-    if (dayCount < 0) {
-        return undefined;
-    }
-    return dayCount === 0 ? 'Today is day 0' : `That’s ${formatCount(dayCount, 'day')} today`;
-}
 
 export function SobrietyForm({ mode, onSaved }: SobrietyFormProps): ReactElement {
     const { cipher } = useServices();
@@ -119,10 +112,12 @@ export function SobrietyForm({ mode, onSaved }: SobrietyFormProps): ReactElement
                 defaultValue={today}
                 minimumDate={minimumDate}
                 maximumDate={today}
-                hint={formatDayCountHint(countDaysBetween(startDate, today))}
                 error={form.errors.startDate}
                 onChange={(date) => void form.setFieldValue('startDate', date)}
             />
+            {mode !== 'restart' && form.isValid && (
+                <SoberDayCard startDate={startDate} title="Your count" />
+            )}
         </FormFrame>
     );
 }

@@ -1,0 +1,53 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { server } from './harness';
+import { pressButton } from './staffSteps';
+
+export const NOTE_LABEL = 'Note for your coach (optional)';
+
+export async function openWeeklyForm(): Promise<void> {
+    await pressButton('Add');
+    await pressButton(/^Weekly check-in/);
+}
+
+export async function selectMood(label: string): Promise<void> {
+    fireEvent.press(await screen.findByRole('radio', { name: label }));
+}
+
+/** Fills in the open form, saves it, and waits for it to close. */
+export async function submitCheckIn(moodLabel: string, craving?: number): Promise<void> {
+    await selectMood(moodLabel);
+    if (craving !== undefined) {
+        fireEvent(screen.getByLabelText('Cravings'), 'valueChange', craving);
+    }
+    await pressButton('Save check-in');
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Save check-in' })).toBeNull());
+}
+
+/** Waits until the server's check-ins, oldest first, match `expectedRows`. */
+export function waitForStoredCheckIns(expectedRows: object[]): Promise<void> {
+    return waitFor(async () =>
+        expect(
+            await server.query(
+                `SELECT kind, local_date::text, mood, craving, sleep_hours, note, wins, challenges
+                 FROM check_ins ORDER BY created_at`,
+            ),
+        ).toMatchObject(expectedRows),
+    );
+}
+
+/** Stores a daily check-in, saved at 17:00 UTC, for each of the `dayCount` days up to `endDate`. */
+export async function insertCheckIns(
+    memberId: string,
+    endDate: string,
+    dayCount: number,
+): Promise<void> {
+    await server.query(
+        `INSERT INTO check_ins
+             (org_id, member_id, kind, local_date, mood, craving, sleep_hours, created_at, updated_at, received_at)
+         SELECT org_id, id, 'daily', saved_at::date, 3, 4, 6.5, saved_at, saved_at, saved_at
+         FROM users, generate_series(0, $3 - 1) AS days_ago,
+             LATERAL (SELECT ($2::date - days_ago + time '17:00') AT TIME ZONE 'UTC') AS times (saved_at)
+         WHERE id = $1`,
+        [memberId, endDate, dayCount],
+    );
+}

@@ -1,0 +1,113 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { measureAsyncFunction, measureRenders } from 'reassure';
+import { OverlayProvider } from '@/components/ui/OverlayProvider';
+import { HistoryScreen } from '@/screens/member/HistoryScreen';
+import { ServicesProvider } from '@/services/ServicesContext';
+import { SessionProvider } from '@/session/SessionProvider';
+import { addLocalDays } from '@/utils/localDates';
+import { App } from '../../App';
+import { renderSignedIn } from '../support/renderSignedIn';
+
+const MEMBER_ID = 'member';
+const YESTERDAY = '2027-01-10';
+const FIRST_PAGE_ROW_COUNT = 105;
+
+// A phone's viewport. The default one fits 100 rows, so the two sizes would draw different counts.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 66 }),
+}));
+
+/** Seven daily check-ins and a weekly one for each week, newest first. */
+function createCheckIn(index) {
+    const localDate = addLocalDays(YESTERDAY, -(index - Math.ceil(index / 8)));
+    const savedAt = `${localDate}T20:00:00.000Z`;
+    return {
+        id: `check-in-${index}`,
+        kind: index % 8 === 0 ? 'weekly' : 'daily',
+        localDate,
+        mood: 2 + (index % 4),
+        craving: index % 8,
+        sleepHours: 7,
+        note: 'Long shift, but I made the evening meeting.',
+        commentCount: index % 5 === 0 ? 1 : 0,
+        createdAt: savedAt,
+        updatedAt: savedAt,
+    };
+}
+
+/** Returns a signed-in device that is not running. Its stub serves every row in one response. */
+async function createDevice(rowCount) {
+    const period = { id: 'period', startDate: '2026-11-25', endedAt: null };
+    const checkIns = Array.from({ length: rowCount }, (_, index) => createCheckIn(index));
+    const services = await renderSignedIn(<></>, {
+        user: { id: MEMBER_ID },
+        responses: {
+            [`GET /members/${MEMBER_ID}/check-ins`]: { items: checkIns, nextCursor: null },
+            [`GET /members/${MEMBER_ID}/sobriety-periods`]: { items: [period], nextCursor: null },
+        },
+    });
+    await screen.unmountAsync();
+    return services;
+}
+
+/** Returns an offline device whose encrypted cache holds Home's data. */
+async function createOfflineDevice() {
+    const services = await createDevice(FIRST_PAGE_ROW_COUNT);
+    render(<App services={services} />);
+    await screen.findByText('47');
+    await screen.findByText('Sun');
+    await act(async () => services.network.setOnline(false));
+    await screen.unmountAsync();
+    return services;
+}
+
+it('Cold start to Home from the cache', async () => {
+    const services = await createOfflineDevice();
+    await measureAsyncFunction(
+        async () => {
+            render(<App services={services} />);
+            await screen.findByText('47', {}, { interval: 1 });
+        },
+        { afterEach: () => screen.unmountAsync() },
+    );
+});
+
+it('Saving a check-in until Home shows Done', async () => {
+    await measureAsyncFunction(
+        async () => {
+            fireEvent.press(screen.getByText('Save check-in'));
+            await screen.findByText('Done', {}, { interval: 1 });
+        },
+        {
+            async beforeEach() {
+                render(<App services={await createOfflineDevice()} />);
+                fireEvent.press(await screen.findByText('Check in'));
+                await act(async () => fireEvent.press(screen.getByLabelText('Good')));
+            },
+            afterEach: () => screen.unmountAsync(),
+        },
+    );
+});
+
+it.each([50, 5_000])('History with %i rows', async (rowCount) => {
+    let services;
+    await measureRenders(<HistoryScreen />, {
+        async beforeEach() {
+            services = await createDevice(rowCount);
+        },
+        wrapper: ({ children }) => (
+            <ServicesProvider services={services}>
+                <SessionProvider>
+                    <NavigationContainer>
+                        <OverlayProvider>{children}</OverlayProvider>
+                    </NavigationContainer>
+                </SessionProvider>
+            </ServicesProvider>
+        ),
+        scenario: () => screen.findByText('Saturday, Jan 9'),
+    });
+});
