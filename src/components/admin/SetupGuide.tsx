@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -42,6 +43,7 @@ export function SetupGuide(): ReactElement {
 
     return (
         <View style={styles.guide}>
+            <EmptyState isCompact icon="people" title="No members yet — invite someone." />
             <SectionCaption title="Set up your program" />
             <RowGroup>
                 {steps.map(({ icon, title, hint, progress, onPress }, index) => (
