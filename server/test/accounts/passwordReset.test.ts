@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { TEST_PASSWORD } from '../../dev/factories.ts';
 import { RATE_LIMITS } from '../../src/modules/auth/rateLimits.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
@@ -142,6 +143,12 @@ describe('delete_expired_auth_records', () => {
                 .where('key', '=', 'expired')
                 .execute(),
         ).toEqual([]);
+    });
+
+    it('keeps the expired session of a user who awaits erasure', async () => {
+        await server.as(member).post('/me/deletion-request', { password: TEST_PASSWORD });
+        server.clock.advanceTime(30 * DAY_MS);
+        expect(await countRows('sessions')).toBe(1);
     });
 
     it("keeps an erased account's session", async () => {

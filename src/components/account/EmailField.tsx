@@ -4,6 +4,8 @@ import type { TextFieldProps } from '@/components/ui/TextField';
 
 type EmailFieldProps = Partial<Omit<TextFieldProps, 'value'>>;
 
+export const RESET_EMAIL_HINT = 'Password resets go here. Use one only you can open.';
+
 /** The field `email` of the enclosing Formik form. */
 export function EmailField(props: EmailFieldProps): ReactElement {
     return (

@@ -12,7 +12,7 @@ interface PasswordFieldProps extends Partial<Omit<TextFieldProps, 'value'>> {
 const NEW_PASSWORD_PROPS = {
     autoComplete: 'new-password',
     passwordRules: `minlength: ${PASSWORD_LENGTH.minimum};`,
-    hint: `At least ${PASSWORD_LENGTH.minimum} characters. A few words with spaces are easy to remember.`,
+    hint: `At least ${PASSWORD_LENGTH.minimum} characters. A few words work well.`,
 } as const;
 
 export function PasswordField({

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { boolean, object } from 'yup';
 import type { Schemas } from '@/api/types';
 import { getFieldErrorMessage } from '@/components/account/accountErrors';
-import { EmailField } from '@/components/account/EmailField';
+import { EmailField, RESET_EMAIL_HINT } from '@/components/account/EmailField';
 import { PasswordField } from '@/components/account/PasswordField';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { FormFrame } from '@/components/layout/FormFrame';
@@ -32,6 +32,21 @@ const validationSchema = object({
     hasAgreed: boolean().isTrue('Tick the box to join.'),
 });
 
+const DETAILS_SUMMARY = 'Check your details above.';
+
+/** The form is longer than a small screen, so a field's own error can be out of view. */
+function getErrorSummary({
+    hasAgreed,
+    ...detailErrors
+}: {
+    hasAgreed?: string;
+}): string | undefined {
+    if (Object.keys(detailErrors).length > 0) {
+        return DETAILS_SUMMARY;
+    }
+    return hasAgreed && 'Read to the end, and tick the box.';
+}
+
 export function AcceptInviteForm({ token, invite }: AcceptInviteFormProps): ReactElement {
     const { acceptInvite } = useAuthActions();
     const form = usePasswordForm({
@@ -46,8 +61,9 @@ export function AcceptInviteForm({ token, invite }: AcceptInviteFormProps): Reac
             acceptInvite({ token, displayName, email, password }),
     });
     const emailError = getFieldErrorMessage(form.submitError, 'email');
-    // The form is longer than a small screen, so a field's own error can be out of view.
-    const hasFieldErrors = (form.submitCount > 0 && !form.isValid) || emailError !== undefined;
+    const errorSummary = emailError
+        ? DETAILS_SUMMARY
+        : getErrorSummary(form.submitCount > 0 ? form.errors : {});
 
     return (
         <FormikProvider value={form}>
@@ -55,9 +71,7 @@ export function AcceptInviteForm({ token, invite }: AcceptInviteFormProps): Reac
                 title="Your invite"
                 footer={
                     <>
-                        {hasFieldErrors && (
-                            <FieldError message="Something in this form needs another look." />
-                        )}
+                        {errorSummary && <FieldError message={errorSummary} />}
                         <SubmitButton label="Join" form={form} />
                     </>
                 }
@@ -74,10 +88,7 @@ export function AcceptInviteForm({ token, invite }: AcceptInviteFormProps): Reac
                     autoCapitalize="words"
                     characterLimit={TEXT_LIMITS.name}
                 />
-                <EmailField
-                    hint="Password resets go here, so use an email that only you can open."
-                    error={emailError}
-                />
+                <EmailField hint={RESET_EMAIL_HINT} error={emailError} />
                 <PasswordField isNew label="Choose a password" />
                 <SectionCaption title="Before you join" />
                 <VisibilitySummary role={invite.role} />

@@ -2,7 +2,7 @@ import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { object } from 'yup';
 import { getFieldErrorMessage } from '@/components/account/accountErrors';
-import { EmailField } from '@/components/account/EmailField';
+import { EmailField, RESET_EMAIL_HINT } from '@/components/account/EmailField';
 import { PasswordField } from '@/components/account/PasswordField';
 import { SubmitButton } from '@/components/account/SubmitButton';
 import { FormFrame } from '@/components/layout/FormFrame';
@@ -41,7 +41,7 @@ export function ChangeEmailScreen(): ReactElement {
                 <EmailField
                     autoFocus
                     label="New email"
-                    hint="Password resets go here, so use an email that only you can open."
+                    hint={RESET_EMAIL_HINT}
                     error={getFieldErrorMessage(form.submitError, 'email')}
                 />
                 <PasswordField

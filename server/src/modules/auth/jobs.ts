@@ -58,11 +58,21 @@ export const deleteExpiredAuthRecords: Job = {
             .deleteFrom('passwordResetTokens')
             .where('expiresAt', '<=', now.toISOString())
             .execute();
-        // A session without a user stays, to answer account_erased.
+        // The sessions of an erased user stay, to answer account_erased. So do those of a user who
+        // awaits erasure, which takes as long as a session's expiry.
         await ownerDb
             .deleteFrom('sessions')
             .where('userId', 'is not', null)
             .where('lastUsedAt', '<=', getInstantBefore(SESSION_IDLE_TIMEOUT_MS))
+            .where(({ not, exists, selectFrom }) =>
+                not(
+                    exists(
+                        selectFrom('deletionRequests')
+                            .select('deletionRequests.id')
+                            .whereRef('deletionRequests.userId', '=', 'sessions.userId'),
+                    ),
+                ),
+            )
             .execute();
         await ownerDb
             .deleteFrom('inviteTokens')
