@@ -1,6 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { screen } from '@testing-library/react-native';
-import { measureRenders } from 'reassure';
+import { cleanupAsync, render, screen } from '@testing-library/react-native';
+import { configure, measureRenders } from 'reassure';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { AlertsScreen } from '@/screens/staff/AlertsScreen';
 import { RosterScreen } from '@/screens/staff/RosterScreen';
@@ -19,6 +19,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// Reassure's default cleanup returns before the unmount ends, which breaks the next run's render.
+configure({ testingLibrary: { render, cleanup: cleanupAsync } });
 
 function createMember(index) {
     return {
@@ -62,7 +65,7 @@ function measureFirstRow(element, responses) {
                 user: { role: 'admin' },
                 responses: { 'GET /houses': { items: [] }, ...responses },
             });
-            await screen.unmountAsync();
+            await cleanupAsync();
         },
         wrapper: ({ children }) => (
             <ServicesProvider services={services}>
