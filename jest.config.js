@@ -50,6 +50,11 @@ module.exports = {
     workerIdleMemoryLimit: '1GB',
     projects: [
         ...platformProjects,
+        createNativeProject({
+            displayName: 'faults',
+            platform: 'ios',
+            testMatch: ['<rootDir>/test/faults/**/*.test.ts'],
+        }),
         {
             displayName: 'build',
             testMatch: ['<rootDir>/test/build/**/*.test.ts'],

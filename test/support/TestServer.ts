@@ -76,6 +76,7 @@ async function sendJson<TResult>(
 
 /** The real server with a fake clock, mailer and push gateway, in a child process. */
 export class TestServer {
+    protected readonly entryPath: string = 'dev/testServer/main.ts';
     private process!: TestServerProcess;
 
     get apiUrl(): string {
@@ -87,7 +88,7 @@ export class TestServer {
     }
 
     async start(): Promise<void> {
-        this.process = await spawnTestServer();
+        this.process = await spawnTestServer(this.entryPath);
     }
 
     async stop(): Promise<void> {
@@ -162,7 +163,7 @@ export class TestServer {
         return sendJson(method, this.apiUrl + path, body, headers);
     }
 
-    private sendCommand<TResult>(name: string, parameters: object = {}): Promise<TResult> {
+    protected sendCommand<TResult>(name: string, parameters: object = {}): Promise<TResult> {
         return sendJson('POST', `${this.process.controlUrl}/${name}`, parameters);
     }
 }

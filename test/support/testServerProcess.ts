@@ -12,9 +12,9 @@ export interface TestServerProcess {
     stop(): Promise<void>;
 }
 
-/** Starts server/dev/testServer, which has its own database and ports and exits with its parent. */
-export async function spawnTestServer(): Promise<TestServerProcess> {
-    const child = spawn(process.execPath, ['--import', 'tsx', 'dev/testServer/main.ts'], {
+/** Starts the server's `entryPath`, which has its own database and ports and exits with its parent. */
+export async function spawnTestServer(entryPath: string): Promise<TestServerProcess> {
+    const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
         cwd: SERVER_DIRECTORY,
         stdio: ['pipe', 'pipe', 'inherit'],
     });

@@ -1,20 +1,10 @@
 import { act, render, screen, waitFor } from '@testing-library/react-native';
-import type { WebSocket as NodeWebSocket } from 'ws';
 import type { AppStateStatus } from '@/services/types/appState';
-import type { Socket } from '@/services/types/network';
 import { App } from '../../../App';
 import { createFakeServices, type FakeServices } from '../../../dev/fakes/createFakeServices';
 import { storeSession } from '../../../dev/storeSession';
+import { createNodeSocket } from '../../support/createNodeSocket';
 import type { TestServer, TestUser } from '../../support/TestServer';
-
-/** setupTests.ts installs the `ws` class, which takes headers as React Native's class does. */
-function createNodeSocket(url: string, token: string): Socket {
-    const SocketClass = WebSocket as unknown as typeof NodeWebSocket;
-    const socket = new SocketClass(url, { headers: { Authorization: `Bearer ${token}` } });
-    // Unlike a phone's socket, this one throws when an error has no listener.
-    socket.on('error', () => undefined);
-    return socket as unknown as Socket;
-}
 
 /** TanStack Query measures staleness with `Date.now`. Each test file has its own `Date`. */
 function advanceSystemTime(durationMs: number): void {
