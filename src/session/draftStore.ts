@@ -1,5 +1,6 @@
 import type { UserStorage } from '@/services/userStorage';
 import { createCoalescedTask } from '@/utils/coalescedTask';
+import { createEmitter } from '@/utils/emitter';
 
 export const DRAFT_KEY_PREFIX = 'draft.';
 
@@ -9,6 +10,7 @@ export interface DraftStore {
     /** Starts the write at once: a debounce would lose the last keystrokes to a kill. */
     saveDraft(key: string, value: unknown): void;
     clearDraft(key: string): void;
+    subscribe: (listener: () => void) => () => void;
     /** Resolves once every earlier change has been written, or has failed to be. */
     flush(): Promise<void>;
 }
@@ -16,6 +18,7 @@ export interface DraftStore {
 export async function loadDraftStore(storage: UserStorage): Promise<DraftStore> {
     const drafts = new Map<string, unknown>();
     const unwrittenKeys = new Set<string>();
+    const changes = createEmitter();
 
     for (const storageKey of await storage.getKeys(DRAFT_KEY_PREFIX)) {
         drafts.set(
@@ -39,10 +42,12 @@ export async function loadDraftStore(storage: UserStorage): Promise<DraftStore> 
     function scheduleWrite(key: string): void {
         unwrittenKeys.add(key);
         void flush();
+        changes.emit();
     }
 
     return {
         flush,
+        subscribe: changes.subscribe,
         getDraft: <TValue>(key: string) => drafts.get(key) as TValue | undefined,
         saveDraft(key, value) {
             drafts.set(key, value);

@@ -29,7 +29,7 @@ export function MemberGoalsTab({ memberId }: MemberGoalsTabProps): ReactElement 
     return (
         <>
             <QueryError query={query} subject="the goals" />
-            {goals.length > 0 && <Button {...addAction} icon="add" variant="secondary" />}
+            {goals.length > 0 && <Button {...addAction} icon="add" size="compact" />}
             {sections.map(({ status, sectionGoals }) => (
                 <Fragment key={status}>
                     <SectionCaption title={GOAL_STATUS_LABELS[status]} />

@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { JournalKind } from '@/api/journal';
 import { Card } from '@/components/ui/Card';
@@ -19,8 +18,10 @@ interface ComposeCardProps {
 
 export function ComposeCard({ kind, icon, prompt, onPress }: ComposeCardProps): ReactElement {
     const { drafts } = useUserSession();
-    // Drafts are not observable, so the return of focus from the form is what reads this again.
-    const hasDraft = useIsFocused() && drafts.getDraft(getJournalDraftKey(kind)) !== undefined;
+    const hasDraft = useSyncExternalStore(
+        drafts.subscribe,
+        () => drafts.getDraft(getJournalDraftKey(kind)) !== undefined,
+    );
     const label = hasDraft ? 'Continue your draft' : prompt;
     return (
         <Card label={label} onPress={onPress} style={styles.card}>

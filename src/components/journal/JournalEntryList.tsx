@@ -73,7 +73,7 @@ export function JournalEntryList(): ReactElement {
     return (
         <PagedList
             layout="cards"
-            query={query}
+            query={isSearchPartial ? { ...query, hasNextPage: false } : query}
             subject={hasSearch ? 'the search results' : 'your journal'}
             items={records}
             getKey={({ id }) => id}
@@ -99,7 +99,7 @@ export function JournalEntryList(): ReactElement {
                     <EmptyState
                         icon="book-outline"
                         title="No entries yet."
-                        message="A line or two is enough. This space is only for you."
+                        message="A line or two is enough to begin."
                     />
                 )
             }

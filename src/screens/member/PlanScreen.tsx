@@ -15,7 +15,7 @@ export function PlanScreen({ navigation }: StackScreenProps<'Plan'>): ReactEleme
             <ScrollContent onRefresh={query.refetch}>
                 <Banner
                     icon="eye-outline"
-                    tone="neutral"
+                    tone="accent"
                     title="Your care team can read your plan."
                 />
                 <QueryContent query={query} subject="your plan" skeleton={<SkeletonCards />}>
