@@ -58,6 +58,9 @@ export function ResolveAlertForm({ initialAlert, onClose }: ResolveAlertFormProp
                 <AlertHeader alert={alert} />
                 <AlertDetails alert={alert} />
             </Card>
+            {form.submitError !== null && (
+                <InlineError message={getErrorMessage(form.submitError, ERROR_MESSAGES)} />
+            )}
             <FormTextField
                 name="note"
                 label="Note (optional)"
@@ -66,9 +69,6 @@ export function ResolveAlertForm({ initialAlert, onClose }: ResolveAlertFormProp
                 multiline
                 characterLimit={TEXT_LIMITS.note}
             />
-            {form.submitError !== null && (
-                <InlineError message={getErrorMessage(form.submitError, ERROR_MESSAGES)} />
-            )}
             {alert.status === 'resolved' ? (
                 <Button
                     label="Copy my note"

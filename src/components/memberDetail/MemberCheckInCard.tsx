@@ -8,7 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useToday';
-import { iconSizes, spacing } from '@/theme';
+import { iconSizes, spacing, useIsCompactLayout } from '@/theme';
 import {
     describeScores,
     formatScores,
@@ -31,9 +31,14 @@ export function MemberCheckInCard({
     onToggle,
 }: MemberCheckInCardProps): ReactElement {
     const { kind, commentCount } = checkIn;
-    const title = `${formatRelativeDay(checkIn.localDate, useToday())}, ${formatTime(checkIn.updatedAt)}`;
+    const isStacked = useIsCompactLayout();
+    const day = formatRelativeDay(checkIn.localDate, useToday());
+    const title = isExpanded ? `${day}, ${formatTime(checkIn.updatedAt)}` : day;
     const isHighCraving = checkIn.craving >= HIGH_CRAVING_THRESHOLD;
     const preview = isExpanded ? null : (checkIn.note ?? checkIn.wins ?? checkIn.challenges);
+    const commentPill = commentCount > 0 && !isExpanded && (
+        <Pill tone="accent" icon="chatbubble" label={`${commentCount}`} />
+    );
     const labelParts = [
         title,
         `${kind} check-in`,
@@ -58,11 +63,10 @@ export function MemberCheckInCard({
                             <Text variant="secondary">{formatScores(checkIn)}</Text>
                             {kind === 'weekly' && <Pill label="Weekly" />}
                             {isHighCraving && <Pill {...ALERT_APPEARANCES.high_craving} />}
+                            {isStacked && commentPill}
                         </View>
                     </View>
-                    {commentCount > 0 && !isExpanded && (
-                        <Pill tone="accent" icon="chatbubble" label={`${commentCount}`} />
-                    )}
+                    {!isStacked && commentPill}
                     <Icon
                         name={isExpanded ? 'chevron-up' : 'chevron-down'}
                         size={iconSizes.sm}

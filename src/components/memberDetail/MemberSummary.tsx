@@ -2,26 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { ALERT_APPEARANCES } from '@/components/alerts/alertAppearances';
-import { getDaysSober } from '@/components/roster/memberStatus';
+import { formatDaysSober, getDaysSober } from '@/components/roster/memberStatus';
 import { Avatar } from '@/components/ui/Avatar';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/text';
 
 interface MemberSummaryProps {
     member: Schemas['Member'];
 }
 
 const STATUS_LABELS = { invited: 'Invited', active: null, deactivated: 'Deactivated' } as const;
-
-function formatDaysSober(daysSober: number | null): string {
-    if (daysSober === null) {
-        return 'No start date';
-    }
-    return daysSober === 0 ? 'Today is day 0' : `${formatCount(daysSober, 'day')} sober`;
-}
 
 export function MemberSummary({ member }: MemberSummaryProps): ReactElement {
     const facts = [formatDaysSober(getDaysSober(member, useToday())), member.houseName];

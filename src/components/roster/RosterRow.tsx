@@ -11,10 +11,9 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
-import { createThemedStyles, iconSizes, radii, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, radii, spacing, useIsCompactLayout } from '@/theme';
 import { formatDateTime } from '@/utils/dateFormat';
-import { formatCount } from '@/utils/text';
-import { getDaysSober, hasCheckedInOn } from './memberStatus';
+import { formatDaysSober, getDaysSober, hasCheckedInOn } from './memberStatus';
 
 interface RosterRowProps {
     member: Schemas['Member'];
@@ -29,6 +28,7 @@ export const RosterRow = memo(function RosterRow({ member }: RosterRowProps): Re
     const { organization } = useCurrentUser();
     const today = useToday();
     const now = useNow();
+    const isStacked = useIsCompactLayout();
     const daysSober = getDaysSober(member, today);
     const isDone = hasCheckedInOn(member, today, organization.utcOffsets);
     const alertPills = member.alertTypes.map((type) => ALERT_APPEARANCES[type]);
@@ -39,7 +39,7 @@ export const RosterRow = memo(function RosterRow({ member }: RosterRowProps): Re
         ...alertPills.map(({ label }) => label),
         isDone ? 'checked in today' : 'not checked in today',
         lastCheckIn ? `last check-in ${lastCheckIn}` : 'no check-ins yet',
-        daysSober === null ? 'no start date' : `${formatCount(daysSober, 'day')} sober`,
+        formatDaysSober(daysSober),
     ];
 
     return (
@@ -66,13 +66,16 @@ export const RosterRow = memo(function RosterRow({ member }: RosterRowProps): Re
                     ))}
                     <Text variant="caption">{lastCheckIn ?? 'No check-ins yet'}</Text>
                 </View>
+                {isStacked && <Text variant="caption">{formatDaysSober(daysSober)}</Text>}
             </View>
-            <View style={styles.days}>
-                <Text variant="heading" color={daysSober === null ? 'tertiary' : 'primary'}>
-                    {daysSober?.toLocaleString('en-US') ?? '–'}
-                </Text>
-                <Text variant="caption">{daysSober === 1 ? 'day' : 'days'}</Text>
-            </View>
+            {!isStacked && (
+                <View style={styles.days}>
+                    <Text variant="heading" color={daysSober === null ? 'tertiary' : 'primary'}>
+                        {daysSober?.toLocaleString('en-US') ?? '–'}
+                    </Text>
+                    <Text variant="caption">{daysSober === 1 ? 'day' : 'days'}</Text>
+                </View>
+            )}
         </RowFrame>
     );
 });

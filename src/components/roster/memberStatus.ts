@@ -1,18 +1,25 @@
 import type { Schemas } from '@/api/types';
 import { countDaysBetween } from '@/utils/localDates';
 import { getLocalDate, type UtcOffsets } from '@/utils/organizationTime';
+import { formatCount } from '@/utils/text';
 
 type Member = Schemas['Member'];
 
-// These derive from dates, not from the server's own answers, which a cached response can carry
-// past midnight.
+export function formatDaysSober(daysSober: number | null): string {
+    if (daysSober === null) {
+        return 'No start date';
+    }
+    return daysSober === 0 ? 'Today is day 0' : `${formatCount(daysSober, 'day')} sober`;
+}
 
+/** Ignores `member.daysSober`, which a cached response can carry past midnight. */
 export function getDaysSober({ sobrietyStartDate }: Member, today: string): number | null {
     return sobrietyStartDate === null
         ? null
         : Math.max(0, countDaysBetween(sobrietyStartDate, today));
 }
 
+/** `member.hasCheckedInToday` alone can be about yesterday in a cached response. */
 export function hasCheckedInOn(member: Member, today: string, utcOffsets: UtcOffsets): boolean {
     return (
         member.hasCheckedInToday &&
