@@ -11,5 +11,6 @@ export {
     typography,
     type TextVariant,
 } from './tokens';
+export { useHasLargeText } from './useHasLargeText';
 export { useIsCompactLayout } from './useIsCompactLayout';
 export { useTheme } from './useTheme';

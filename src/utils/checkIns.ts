@@ -3,6 +3,7 @@ import type { Organization, Schemas } from '@/api/types';
 import { getMoodLabel } from '@/theme';
 import { formatTime } from './dateFormat';
 import { addLocalDays, getIsoWeekStart, parseLocalDate } from './localDates';
+import { MINUTE_MS } from './organizationTime';
 import { formatCount } from './text';
 
 export type CheckIn = Schemas['CheckIn'];
@@ -19,9 +20,17 @@ export const CHECK_IN_TITLES: Record<CheckInKind, string> = {
     weekly: 'Weekly check-in',
 };
 
+const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
+const FIRST_MONDAY_TIME = Date.parse('1970-01-05');
+
+/** Counts ISO weeks without date-fns, because a long history needs a key for every row. */
+function getWeekIndex(localDate: string): number {
+    return Math.floor((Date.parse(localDate) - FIRST_MONDAY_TIME) / WEEK_MS);
+}
+
 /** Identifies a check-in by its day or ISO week, which it has before the server assigns an id. */
 export function getPeriodKey({ kind, localDate }: CheckInPeriod): string {
-    return `${kind}:${kind === 'weekly' ? getIsoWeekStart(localDate) : localDate}`;
+    return `${kind}:${kind === 'weekly' ? getWeekIndex(localDate) : localDate}`;
 }
 
 export function findCheckIn<TCheckIn extends CheckInPeriod>(

@@ -62,6 +62,16 @@ describe('the daily check-in', () => {
         expect(await screen.findByText('6 h')).toBeOnTheScreen();
     });
 
+    it('lets a screen reader adjust cravings and hear the value', async () => {
+        await launchApp((await server.createProgram()).member);
+        await pressButton('Check in');
+        const slider = await screen.findByRole('slider', { name: 'Cravings' });
+
+        fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+        await waitFor(() => expect(slider).toHaveAccessibilityValue({ text: '1 of 10, Mild' }));
+    });
+
     it('accepts a note of 2,000 emoji, as the server does', async () => {
         const note = '🙂'.repeat(2_000);
         await launchApp((await server.createProgram()).member);

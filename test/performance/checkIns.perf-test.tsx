@@ -1,5 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import { measureAsyncFunction, measureRenders } from 'reassure';
 import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { HistoryScreen } from '@/screens/member/HistoryScreen';
@@ -50,7 +50,7 @@ async function createDevice(rowCount) {
             [`GET /members/${MEMBER_ID}/sobriety-periods`]: { items: [period], nextCursor: null },
         },
     });
-    await screen.unmountAsync();
+    await cleanupAsync();
     return services;
 }
 
@@ -61,7 +61,7 @@ async function createOfflineDevice() {
     await screen.findByText('47');
     await screen.findByText('Sun');
     await act(async () => services.network.setOnline(false));
-    await screen.unmountAsync();
+    await cleanupAsync();
     return services;
 }
 
@@ -72,7 +72,7 @@ it('Cold start to Home from the cache', async () => {
             render(<App services={services} />);
             await screen.findByText('47', {}, { interval: 1 });
         },
-        { afterEach: () => screen.unmountAsync() },
+        { afterEach: cleanupAsync },
     );
 });
 
@@ -88,7 +88,7 @@ it('Saving a check-in until Home shows Done', async () => {
                 fireEvent.press(await screen.findByText('Check in'));
                 await act(async () => fireEvent.press(screen.getByLabelText('Good')));
             },
-            afterEach: () => screen.unmountAsync(),
+            afterEach: cleanupAsync,
         },
     );
 });

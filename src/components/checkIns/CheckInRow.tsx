@@ -6,7 +6,7 @@ import { Pill } from '@/components/ui/Pill';
 import { RowFrame } from '@/components/ui/RowFrame';
 import { Text } from '@/components/ui/Text';
 import type { CheckInItem } from '@/hooks/queries/useCheckIns';
-import { iconSizes, spacing } from '@/theme';
+import { iconSizes, spacing, useHasLargeText } from '@/theme';
 import { CHECK_IN_TITLES, describeScores, formatScores } from '@/utils/checkIns';
 import { formatShortDate, formatWeekdayDate } from '@/utils/dateFormat';
 import { formatCount } from '@/utils/text';
@@ -29,6 +29,10 @@ export function CheckInRow({ checkIn, today, onPress }: CheckInRowProps): ReactE
     const day = localDate === today ? 'Today' : formatWeekdayDate(localDate, today);
     const isWeekly = kind === 'weekly';
     const syncPill = SYNC_PILLS[checkIn.syncState];
+    const hasLargeText = useHasLargeText();
+    const commentPill = commentCount > 0 && (
+        <Pill tone="accent" icon="chatbubble" label={`${commentCount}`} />
+    );
     const label = [
         day,
         `${kind} check-in`,
@@ -47,9 +51,10 @@ export function CheckInRow({ checkIn, today, onPress }: CheckInRowProps): ReactE
                         ? `${formatShortDate(localDate, today)} · ${formatScores(checkIn)}`
                         : formatScores(checkIn)}
                 </Text>
+                {hasLargeText && commentPill}
                 {syncPill && <Pill {...syncPill} style={styles.syncPill} />}
             </View>
-            {commentCount > 0 && <Pill tone="accent" icon="chatbubble" label={`${commentCount}`} />}
+            {!hasLargeText && commentPill}
             <Icon name="chevron-forward" size={iconSizes.sm} color="tertiary" />
         </RowFrame>
     );

@@ -7,7 +7,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { CheckInItem } from '@/hooks/queries/useCheckIns';
-import { spacing } from '@/theme';
+import { spacing, useHasLargeText } from '@/theme';
 import type { CheckInKind } from '@/utils/checkIns';
 
 interface CheckInCardHeaderProps {
@@ -25,9 +25,11 @@ export function CheckInCardHeader({
     checkIn,
 }: CheckInCardHeaderProps): ReactElement {
     const navigation = useNavigation();
+    const isStacked = useHasLargeText();
+    const headerStyle = [styles.header, !isStacked && styles.horizontal];
     const openForm = (): void => navigation.navigate('CheckInForm', { kind });
     const text = (
-        <View style={styles.text}>
+        <View style={!isStacked && styles.text}>
             <Text variant="cardTitle">{title}</Text>
             <Text variant="secondary">{subtitle}</Text>
         </View>
@@ -35,7 +37,7 @@ export function CheckInCardHeader({
 
     if (!checkIn) {
         return (
-            <View style={styles.header}>
+            <View style={headerStyle}>
                 {text}
                 <Button
                     label={kind === 'daily' ? 'Check in' : 'Start'}
@@ -53,7 +55,7 @@ export function CheckInCardHeader({
             <Touchable
                 label={[title, isDone && 'Done', subtitle].filter(Boolean).join(', ')}
                 onPress={openForm}
-                style={styles.header}
+                style={headerStyle}
             >
                 {text}
                 {isDone && <Pill label="Done" tone="success" icon="checkmark-circle" />}
@@ -64,6 +66,7 @@ export function CheckInCardHeader({
 }
 
 const styles = StyleSheet.create({
-    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    header: { gap: spacing.md },
+    horizontal: { flexDirection: 'row', alignItems: 'center' },
     text: { flex: 1 },
 });

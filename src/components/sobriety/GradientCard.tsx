@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { fontScaleLimits, radii, spacing, useIsCompactLayout, useTheme } from '@/theme';
+import { StyleSheet } from 'react-native';
+import { radii, spacing, useHasLargeText, useIsCompactLayout, useTheme } from '@/theme';
 
 interface GradientCardProps {
     children: ReactNode;
@@ -11,7 +11,7 @@ interface GradientCardProps {
 export function GradientCard({ children }: GradientCardProps): ReactElement {
     const { colors } = useTheme();
     const isCompact = useIsCompactLayout();
-    const isStacked = useWindowDimensions().fontScale > fontScaleLimits.bar;
+    const isStacked = useHasLargeText();
     return (
         <LinearGradient
             colors={[colors.soberCardStart, colors.soberCardEnd]}

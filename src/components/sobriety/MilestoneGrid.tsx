@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { createThemedStyles, fontScaleLimits, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, radii, sizes, spacing, useHasLargeText } from '@/theme';
 import { formatShortDate } from '@/utils/dateFormat';
 import { getMilestoneProgress } from '@/utils/milestones';
 
@@ -14,7 +14,7 @@ interface MilestoneGridProps {
 
 export function MilestoneGrid({ startDate, today }: MilestoneGridProps): ReactElement {
     const styles = useStyles();
-    const hasLargeText = useWindowDimensions().fontScale > fontScaleLimits.bar;
+    const hasLargeText = useHasLargeText();
     const { dayCount, milestones, nextMilestone } = getMilestoneProgress(startDate, today);
     return (
         <Card style={styles.grid}>

@@ -8,8 +8,8 @@ const SPARKLE_PATH = 'M10 0q1.5 8.5 10 10-8.5 1.5-10 10-1.5-8.5-10-10 8.5-1.5 10
 
 /** In the corners of the ring's square, where they cover no text. */
 const SPARKLES = [
-    { size: 16, position: { top: -4, right: -2 } },
-    { size: 8, position: { top: 16, right: -10 } },
+    { size: 16, position: { top: -4, right: 4 } },
+    { size: 8, position: { top: 16, right: -3 } },
     { size: 10, position: { top: 2, left: 0 } },
     { size: 13, position: { bottom: -2, left: -4 } },
     { size: 8, position: { bottom: 2, right: 2 } },

@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useToday';
-import { createThemedStyles, iconSizes, radii, spacing } from '@/theme';
+import { createThemedStyles, iconSizes, radii, spacing, useIsCompactLayout } from '@/theme';
 import { formatLongDate } from '@/utils/dateFormat';
 import { parseLocalDate } from '@/utils/localDates';
 import {
@@ -38,6 +38,7 @@ function formatStart(startDate: string, { dayCount, milestones }: MilestoneProgr
 
 export function SoberDayCard({ startDate, title, onPress }: SoberDayCardProps): ReactElement {
     const styles = useStyles();
+    const isCompact = useIsCompactLayout();
     const progress = getMilestoneProgress(startDate, useToday());
     const { dayCount, todayMilestone, nextMilestone } = progress;
     const count = dayCount.toLocaleString('en-US');
@@ -68,7 +69,11 @@ export function SoberDayCard({ startDate, title, onPress }: SoberDayCardProps): 
                 {todayMilestone && <MilestoneSparkles />}
             </MilestoneRing>
             <View style={styles.details}>
-                <Text variant="heading" color="onFill" numberOfLines={3}>
+                <Text
+                    variant={isCompact ? 'cardTitle' : 'heading'}
+                    color="onFill"
+                    numberOfLines={3}
+                >
                     {title}
                 </Text>
                 <Text variant="secondary" color="onFill">

@@ -7,6 +7,7 @@ import { TrendChart } from '@/components/checkIns/TrendChart';
 import { TrendSkeleton } from '@/components/checkIns/TrendSkeleton';
 import { TabFrame } from '@/components/layout/TabFrame';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Sheet } from '@/components/ui/Sheet';
@@ -14,11 +15,12 @@ import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { useCheckIns, type CheckInItem } from '@/hooks/queries/useCheckIns';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useToday } from '@/hooks/useToday';
-import { spacing } from '@/theme';
+import { spacing, useIsCompactLayout } from '@/theme';
 import { getHistorySectionTitle, getPeriodKey } from '@/utils/checkIns';
 
 export function HistoryScreen(): ReactElement {
     const navigation = useNavigation();
+    const isCompact = useIsCompactLayout();
     const today = useToday();
     const { query, checkIns } = useCheckIns(useCurrentUser().user.id);
     const [isCalendarVisible, setIsCalendarVisible] = useState(false);
@@ -28,13 +30,16 @@ export function HistoryScreen(): ReactElement {
         navigation.navigate('CheckInDetail', { checkInId: id, kind, localDate });
     }
 
-    const calendarButton = (
-        <LinkButton
-            label="Calendar"
-            icon="calendar-outline"
-            onPress={() => setIsCalendarVisible(true)}
-            style={styles.calendarButton}
-        />
+    const calendarButtonProps = {
+        label: 'Calendar',
+        icon: 'calendar-outline',
+        onPress: () => setIsCalendarVisible(true),
+        style: styles.calendarButton,
+    } as const;
+    const calendarButton = isCompact ? (
+        <IconButton {...calendarButtonProps} />
+    ) : (
+        <LinkButton {...calendarButtonProps} />
     );
 
     return (
