@@ -4,11 +4,15 @@ import {
     run,
     type RunnerOptions,
     type Task,
+    type WorkerEvents,
 } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
 import { createPool } from '../db/connections.ts';
+import { isTransientDatabaseError } from '../db/errors.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { jobs } from '../modules/registry.ts';
 import type { Job } from './job.ts';
+import { startLeaseRenewal } from './leases.ts';
 
 const CONCURRENT_JOB_COUNT = 4;
 
@@ -39,6 +43,18 @@ export function createWorkerOptions(dependencies: Dependencies): RunnerOptions {
     };
 }
 
+/**
+ * Rejects when the worker's first query for a job fails. graphile-worker caches a part of that
+ * query with its failure, and would then run no job until the process restarts.
+ */
+function waitForFirstPoll(events: WorkerEvents): Promise<void> {
+    return new Promise((resolve, reject) => {
+        events.once('job:start', () => resolve());
+        events.once('worker:getJob:empty', () => resolve());
+        events.once('worker:getJob:error', ({ error }) => reject(error));
+    });
+}
+
 /** Starts running queued and scheduled jobs. The returned function waits for the running ones. */
 export async function startWorker(dependencies: Dependencies): Promise<() => Promise<void>> {
     // graphile-worker needs pg's default type parsers, so it has its own pool.
@@ -46,9 +62,22 @@ export async function startWorker(dependencies: Dependencies): Promise<() => Pro
         { connectionString: dependencies.databaseUrl, max: CONCURRENT_JOB_COUNT + 1 },
         dependencies.logger,
     );
-    const runner = await run({
+    // graphile-worker records a job's result without awaiting the query, so a connection lost at
+    // that moment would end the process. The job runs again once its lease expires.
+    function handleRejection(error: unknown): void {
+        if (!isTransientDatabaseError(error)) {
+            throw error;
+        }
+        dependencies.logger.warn({ err: error }, 'Unawaited database query failed');
+    }
+    process.on('unhandledRejection', handleRejection);
+
+    const events: WorkerEvents = new EventEmitter();
+    const stopLeaseRenewal = startLeaseRenewal(events, dependencies);
+    const runnerPromise = run({
         ...createWorkerOptions(dependencies),
         pgPool,
+        events,
         concurrency: CONCURRENT_JOB_COUNT,
         parsedCronItems: parseCronItems(
             jobs.flatMap(({ name, schedule }) =>
@@ -56,8 +85,11 @@ export async function startWorker(dependencies: Dependencies): Promise<() => Pro
             ),
         ),
     });
+    const [runner] = await Promise.all([runnerPromise, waitForFirstPoll(events)]);
     return async () => {
         await runner.stop();
+        stopLeaseRenewal();
         await pgPool.end();
+        process.off('unhandledRejection', handleRejection);
     };
 }
