@@ -1,0 +1,3 @@
+import { defineFaultTests } from './support/defineFaultTests';
+
+defineFaultTests({ phoneCount: 12, minimumWriteCount: 10_000 });

@@ -1,0 +1,3 @@
+import { defineFaultTests } from './support/defineFaultTests';
+
+defineFaultTests({ phoneCount: 3, minimumWriteCount: 1 });
