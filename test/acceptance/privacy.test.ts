@@ -66,7 +66,7 @@ describe('Who can see my data', () => {
         await launchApp(program.member);
         await openAccountRow('Who can see my data');
 
-        expect(await screen.findByText('Viewed your recovery plan')).toBeOnTheScreen();
+        expect(await screen.findByText('Maya Okafor viewed your recovery plan')).toBeOnTheScreen();
     });
 });
 

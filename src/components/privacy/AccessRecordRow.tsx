@@ -2,30 +2,30 @@ import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { formatTime } from '@/utils/dateFormat';
+import { formatDateTime } from '@/utils/dateFormat';
 
 type AccessRecord = Schemas['AccessRecord'];
 
 const RESOURCES: Record<AccessRecord['resource'], { icon: IconName; label: string }> = {
     check_ins: { icon: 'stats-chart-outline', label: 'check-ins' },
     goals: { icon: 'flag-outline', label: 'goals' },
-    plan: { icon: 'compass-outline', label: 'recovery plan' },
+    plan: { icon: 'map-outline', label: 'recovery plan' },
     place: { icon: 'location-outline', label: 'place' },
     messages: { icon: 'chatbubble-outline', label: 'messages' },
 };
 
 interface AccessRecordRowProps {
     record: AccessRecord;
+    now: number;
 }
 
-export function AccessRecordRow({ record }: AccessRecordRowProps): ReactElement {
+export function AccessRecordRow({ record, now }: AccessRecordRowProps): ReactElement {
     const { icon, label } = RESOURCES[record.resource];
     return (
         <Row
             icon={icon}
-            title={record.readerName ?? 'Former staff member'}
-            subtitle={`Viewed your ${label}`}
-            value={formatTime(record.createdAt)}
+            title={`${record.readerName ?? 'Former staff member'} viewed your ${label}`}
+            subtitle={formatDateTime(record.createdAt, now)}
         />
     );
 }

@@ -43,7 +43,7 @@ export function DeletionRequestCard({
                 <Button
                     label={actionLabel}
                     accessibilityLabel={`${actionLabel}, ${displayName}`}
-                    variant="secondary"
+                    variant={isOpenedByAdmin ? 'secondary' : 'destructive'}
                     size="compact"
                     onPress={onActionPress}
                 />

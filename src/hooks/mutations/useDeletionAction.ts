@@ -1,7 +1,6 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/client';
-import { useUserSession } from '@/hooks/useUserSession';
-import { queryKeys } from '@/query/queryKeys';
+import { useAdminMutation } from './useAdminMutation';
 
 /** An administrator's action on someone's deletion. */
 export type DeletionAction =
@@ -18,14 +17,5 @@ function sendAction(api: ApiClient, action: DeletionAction): Promise<unknown> {
 }
 
 export function useDeletionAction(): UseMutationResult<unknown, Error, DeletionAction> {
-    const { api, queryClient } = useUserSession();
-    return useMutation({
-        mutationFn: (action) => sendAction(api, action),
-        // Also after a refusal, which usually means that the request has changed.
-        onSettled: () => {
-            void queryClient.invalidateQueries({
-                queryKey: queryKeys.forResource('deletionRequests'),
-            });
-        },
-    });
+    return useAdminMutation(sendAction);
 }

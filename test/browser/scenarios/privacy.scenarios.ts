@@ -77,5 +77,14 @@ defineScenarios('privacy', [
             await pressButtons(page, /^Delete now/);
         },
     },
+    {
+        name: 'person',
+        login: 'renee',
+        async steps({ page }) {
+            await page.getByRole('tab', { name: 'People' }).click();
+            await page.getByRole('checkbox', { name: 'Deactivated' }).click();
+            await pressButtons(page, /^Riley Dawson/);
+        },
+    },
     { name: 'requests-empty', login: 'pat', steps: openRequests },
 ]);
