@@ -43,7 +43,15 @@ export function SetupGuide(): ReactElement {
 
     return (
         <View style={styles.guide}>
-            <EmptyState isCompact icon="people" title="No members yet — invite someone." />
+            <EmptyState
+                isCompact
+                icon="people"
+                title={
+                    memberCount > 0
+                        ? 'Waiting for members to join.'
+                        : 'No members yet — invite someone.'
+                }
+            />
             <SectionCaption title="Set up your program" />
             <RowGroup>
                 {steps.map(({ icon, title, hint, progress, onPress }, index) => (

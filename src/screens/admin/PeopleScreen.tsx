@@ -29,5 +29,9 @@ export function PeopleScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-    segments: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+    segments: {
+        paddingHorizontal: spacing.gutter,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.sm,
+    },
 });

@@ -36,10 +36,9 @@ export function describeImportRow({
     houseName,
     coachName,
 }: ImportRow): string {
+    const placement = [ROLE_LABELS[role], houseName].filter(Boolean).join(' · ');
     const descriptions: Record<ImportRow['outcome'], string> = {
-        invite: [ROLE_LABELS[role], houseName, coachName && `Coached by ${coachName}`]
-            .filter(Boolean)
-            .join(' · '),
+        invite: coachName ? `${placement}\nCoach: ${coachName}` : placement,
         already_invited: 'Already invited. You can resend from People.',
         already_active: 'Already has an account.',
         already_deactivated: 'Deactivated. You can reactivate them from People.',

@@ -6,6 +6,15 @@ import { createRequiredTextSchema } from '../validation';
 const MINUTES_PER_HOUR = 60;
 const MAXIMUM_PHONE_LENGTH = 32;
 const PHONE_MESSAGE = 'Use digits, such as 988 or +1 555 010 0199.';
+const COMMON_TIMEZONES = [
+    'America/New_York',
+    'America/Chicago',
+    'America/Denver',
+    'America/Phoenix',
+    'America/Los_Angeles',
+    'America/Anchorage',
+    'Pacific/Honolulu',
+];
 
 /** Index 0 is ISO weekday 1. */
 export const WEEKDAY_NAMES = [
@@ -38,16 +47,16 @@ function formatUtcOffset(offsetMinutes: number): string {
     return `UTC${offsetMinutes < 0 ? '−' : '+'}${hours}${minutes === 0 ? '' : `:${minutes}`}`;
 }
 
-/** Lists `currentName` first, then the other zones from the nearest offset to the farthest. */
+/** Lists `currentName` first, then `COMMON_TIMEZONES`, then the rest. */
 export function createTimezoneOptions(
     timezones: Schemas['TimezoneOption'][],
     currentName: string,
 ): { value: string; label: string; description: string }[] {
-    const currentOffset = timezones.find(({ name }) => name === currentName)?.offsetMinutes ?? 0;
-    const getDistance = ({ name, offsetMinutes }: Schemas['TimezoneOption']): number =>
-        name === currentName ? -1 : Math.abs(offsetMinutes - currentOffset);
+    const leadingNames = [currentName, ...COMMON_TIMEZONES];
+    const getRank = ({ name }: Schemas['TimezoneOption']): number =>
+        leadingNames.includes(name) ? leadingNames.indexOf(name) : leadingNames.length;
     return [...timezones]
-        .sort((first, second) => getDistance(first) - getDistance(second))
+        .sort((first, second) => getRank(first) - getRank(second))
         .map(({ name, genericName, offsetMinutes }) => ({
             value: name,
             label: getTimezoneCity(name),

@@ -12,6 +12,9 @@ import {
 } from './queries.ts';
 import type { Report, ReportPeriod, ReportRange, ReportSection } from './schemas.ts';
 
+// A year of 5,000 members is 1.8 million check-ins, which can outlast a request's usual timeout.
+const STATEMENT_TIMEOUT = '15s';
+
 interface Week extends ReportRange {
     weekStart: string;
 }
@@ -43,6 +46,9 @@ function indexByGroup<Row extends HouseGroup & { weekStart?: string | null }>(
 }
 
 export async function buildReport(context: SessionContext, range: ReportRange): Promise<Report> {
+    await sql`SELECT set_config('statement_timeout', ${STATEMENT_TIMEOUT}, true)`.execute(
+        context.db,
+    );
     const weeks = listWeeks(range);
     const weekStarts = weeks.map(({ weekStart }) => weekStart);
     const memberships = indexByGroup(await getMembershipTotals(context, range, weekStarts));

@@ -38,6 +38,7 @@ export function PeopleList(): ReactElement {
                     <ButtonPair
                         primary={{
                             label: 'Invite',
+                            variant: 'secondary',
                             icon: 'person-add-outline',
                             onPress: () => navigation.navigate('InvitePerson'),
                         }}

@@ -67,7 +67,7 @@ export function ProgramMenu(): ReactElement {
                 <Row
                     leading={<IconCircle icon="trash-outline" tone="success" />}
                     title="Deletion requests"
-                    subtitle="People whose data will be deleted"
+                    subtitle="Review and complete"
                     value={deletionRequestCount > 0 ? `${deletionRequestCount} open` : undefined}
                     onPress={() => navigation.navigate('DeletionRequests')}
                 />
