@@ -45,7 +45,8 @@ export const profileSection: ExportSection = {
             .executeTakeFirstOrThrow();
         return [
             formatEntry(
-                `Name: ${user.displayName}`,
+                'Your details',
+                formatField('Name', user.displayName),
                 formatField('Email', user.email),
                 formatField('Program', user.programName),
                 formatField('Role', ROLE_LABELS[caller.role]),
