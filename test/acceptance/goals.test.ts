@@ -1,24 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { TestProgram, TestUser } from '../support/TestServer';
 import { fillField, pressButton } from './support/accountSteps';
 import { launchApp, server } from './support/harness';
 import { pressTab } from './support/staffSteps';
 
 const TITLE = 'Go to three meetings';
-let program;
+let program: TestProgram;
 
 beforeEach(async () => {
     program = await server.createProgram();
 });
 
-async function createGoal(author, values = {}) {
+async function createGoal(author: TestUser, values = {}) {
     const updatedAt = new Date(await server.getTime()).toISOString();
     const path = `/members/${program.member.id}/goals/${randomUUID()}`;
     await server.request(author, 'PUT', path, { title: TITLE, updatedAt, ...values });
     return path;
 }
 
-function expectStoredGoals(expectedGoals) {
+function expectStoredGoals(expectedGoals: object[]) {
     return waitFor(async () => {
         const path = `/members/${program.member.id}/goals`;
         expect(await server.request(program.member, 'GET', path)).toMatchObject({
@@ -53,8 +54,8 @@ it('Acceptance check 7: a member completes a coach-set goal, the coach is notifi
     await pressButton('Mark complete');
     await expectStoredGoals([{ status: 'completed' }]);
     expect(screen.queryByRole('button', { name: /Delete|Archive/ })).toBeNull();
-    const [{ id }] = await server.query('SELECT id FROM goals');
-    const deletionPath = `/members/${member.id}/goals/${id}?updatedAt=2027-01-11T23:28:00Z`;
+    const [goal] = await server.query('SELECT id FROM goals');
+    const deletionPath = `/members/${member.id}/goals/${goal?.id}?updatedAt=2027-01-11T23:28:00Z`;
     await expect(server.request(member, 'DELETE', deletionPath)).rejects.toThrow('403');
     await memberDevice.kill();
 

@@ -1,16 +1,17 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { TestUser } from '../support/TestServer';
 import { fillField, pressButton } from './support/accountSteps';
 import { launchApp, server } from './support/harness';
 import { pressTab } from './support/staffSteps';
 
-let member;
+let member: TestUser;
 
 beforeEach(async () => {
     ({ member } = await server.createProgram());
 });
 
 /** Inserts "Entry 1" to "Entry `count`", each one day older than the one before. */
-function insertEntries(count) {
+function insertEntries(count: number) {
     return server.query(
         `INSERT INTO journal_entries (member_id, id, body, created_at, updated_at)
         SELECT $1, gen_random_uuid(), 'Entry ' || day_count, time, time
@@ -20,7 +21,7 @@ function insertEntries(count) {
     );
 }
 
-function expectStoredBodies(expectedBodies) {
+function expectStoredBodies(expectedBodies: string[]) {
     return waitFor(async () => {
         const rows = await server.query(
             'SELECT body FROM journal_entries WHERE deleted_at IS NULL',
@@ -35,7 +36,7 @@ async function openJournal() {
     return device;
 }
 
-async function typeEntry(text) {
+async function typeEntry(text: string) {
     await pressButton('Write about today');
     await fillField('Your entry', text);
 }
@@ -142,7 +143,7 @@ describe('a draft', () => {
 });
 
 describe('search', () => {
-    async function searchJournal(text) {
+    async function searchJournal(text: string) {
         await pressButton('Search your journal');
         await fillField('Search entries', text);
     }

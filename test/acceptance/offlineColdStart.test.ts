@@ -3,11 +3,12 @@ import { fillField, pressButton } from './support/accountSteps';
 import { submitCheckIn } from './support/checkInSteps';
 import { createDevice, server } from './support/harness';
 import { pressTab } from './support/staffSteps';
+import type { TestDevice } from './support/TestDevice';
 
 const MISSING_DATA_PATTERN = /No connection|We couldn.t (load|refresh)/;
-let device;
+let device: TestDevice;
 
-async function waitUntilRequestsSettle(fetchSpy) {
+async function waitUntilRequestsSettle(fetchSpy: jest.SpyInstance) {
     let settledCount = 0;
     await waitFor(async () => {
         const previousCount = settledCount;
@@ -45,9 +46,11 @@ beforeEach(async () => {
 });
 
 /** `path` names the tabs (as `{ tab }`) and buttons to press, starting on Home. */
-async function openScreen(path) {
+async function openScreen(path: (string | RegExp | { tab: string | RegExp })[]) {
     for (const target of path) {
-        await (target.tab ? pressTab(target.tab) : pressButton(target));
+        await (typeof target === 'object' && 'tab' in target
+            ? pressTab(target.tab)
+            : pressButton(target));
     }
 }
 

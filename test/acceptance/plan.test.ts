@@ -1,16 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import type { TestUser } from '../support/TestServer';
 import { fillField, pressButton } from './support/accountSteps';
 import { createDevice, launchApp, server } from './support/harness';
 import { pressTab } from './support/staffSteps';
 
-let member;
-let coach;
+let member: TestUser;
+let coach: TestUser;
 
 beforeEach(async () => {
     ({ member, coach } = await server.createProgram());
 });
 
-async function saveTriggers(text) {
+async function saveTriggers(text: string) {
     const updatedAt = new Date(await server.getTime()).toISOString();
     await server.request(member, 'PUT', '/me/plan/triggers', { text, updatedAt });
 }

@@ -3,9 +3,25 @@ import fc from 'fast-check';
 import { deleteGoal, saveGoal, setGoalCompletion } from '@/outbox/operations/goals';
 import { deleteJournalRecord, saveJournalRecord } from '@/outbox/operations/journal';
 import { savePlanSection } from '@/outbox/operations/plan';
+import type { OutboxOperation } from '@/outbox/types';
 import { waitUntil } from '../support/outboxFixture';
 import { server } from './support/harness';
-import { FAULTS, UnreliableDevice } from './support/UnreliableDevice';
+import { FAULTS, UnreliableDevice, type VisibleRecord } from './support/UnreliableDevice';
+
+interface Step {
+    deviceIndex: 0 | 1;
+    record: { kind: string; id: string };
+    isCompleted: boolean;
+    action: string;
+}
+
+interface Write extends Step {
+    device: UnreliableDevice;
+    text: string;
+    updatedAt: string;
+}
+
+type OperationCall = [operation: OutboxOperation, payload: object];
 
 const SEED = 20270111;
 const RUN_COUNT = 25;
@@ -20,7 +36,7 @@ const RECORDS = [
     { kind: 'plan', id: 'copingSteps' },
 ];
 
-const stepArbitrary = fc.record({
+const stepArbitrary = fc.record<Step>({
     deviceIndex: fc.constantFrom(0, 1),
     record: fc.constantFrom(...RECORDS),
     isCompleted: fc.boolean(),
@@ -35,15 +51,19 @@ const stepArbitrary = fc.record({
 const faultsArbitrary = fc.array(fc.constantFrom(...FAULTS), { minLength: 5, maxLength: 20 });
 
 /** The operation and payload of `action` on `record`, or undefined when it has no such action. */
-function createWrite({ action, record: { kind, id }, isCompleted }, memberId, text) {
+function getOperationCall(
+    { action, record: { kind, id }, isCompleted }: Step,
+    memberId: string,
+    text: string,
+): OperationCall | undefined {
     const goalKey = { memberId, goalId: id };
-    const journalWrites = {
+    const journalCalls: Record<string, OperationCall> = {
         save: [saveJournalRecord, { kind, id, text, createdAt: CREATED_AT }],
         delete: [deleteJournalRecord, { kind, id }],
     };
-    return {
-        journal: journalWrites,
-        gratitude: journalWrites,
+    const callsByKind: Record<string, Record<string, OperationCall>> = {
+        journal: journalCalls,
+        gratitude: journalCalls,
         goal: {
             save: [
                 saveGoal,
@@ -53,10 +73,11 @@ function createWrite({ action, record: { kind, id }, isCompleted }, memberId, te
             complete: [setGoalCompletion, { ...goalKey, isCompleted }],
         },
         plan: { save: [savePlanSection, { name: id, text }] },
-    }[kind][action];
+    };
+    return callsByKind[kind]?.[action];
 }
 
-function sendPendingWrites(device) {
+function sendPendingWrites(device: UnreliableDevice) {
     const { outbox } = device.session;
     device.services.network.setOnline(true);
     return waitUntil(
@@ -66,20 +87,25 @@ function sendPendingWrites(device) {
 }
 
 /** Returns every write that the steps queued. */
-async function runSteps(devices, steps) {
-    const writes = [];
+async function runSteps(devices: UnreliableDevice[], steps: Step[]) {
+    const writes: Write[] = [];
     for (const [stepIndex, step] of steps.entries()) {
-        const device = devices[step.deviceIndex];
+        const device = devices[step.deviceIndex]!;
         const { outbox, userId } = device.session;
         const text = `Text ${stepIndex}`;
-        const write = createWrite(step, userId, text);
+        const call = getOperationCall(step, userId, text);
         // The app can complete only a goal that it shows.
         const isUnknownGoal =
             step.action === 'complete' &&
             !writes.some((other) => other.device === device && other.record === step.record);
-        if (write && !isUnknownGoal) {
-            await outbox.enqueue(write[0], write[1]);
-            writes.push({ ...step, device, text, updatedAt: outbox.getEntries().at(-1).updatedAt });
+        if (call && !isUnknownGoal) {
+            await outbox.enqueue(...call);
+            writes.push({
+                ...step,
+                device,
+                text,
+                updatedAt: outbox.getEntries().at(-1)!.updatedAt,
+            });
         } else if (step.action === 'toggleNetwork') {
             device.services.network.setOnline(!device.services.network.isOnline());
         } else if (step.action === 'restart') {
@@ -92,7 +118,7 @@ async function runSteps(devices, steps) {
 }
 
 /** Two devices can stamp the same millisecond, and then either write can win. */
-function getLatestWrites(writes) {
+function getLatestWrites(writes: Write[]) {
     const latestTime = writes
         .map(({ updatedAt }) => updatedAt)
         .sort()
@@ -100,24 +126,28 @@ function getLatestWrites(writes) {
     return writes.filter(({ updatedAt }) => updatedAt === latestTime);
 }
 
-function expectLatestWriteToWin(versions, writes) {
+function expectLatestWriteToWin(versions: VisibleRecord[], writes: Write[]) {
     const edits = getLatestWrites(writes.filter(({ action }) => action !== 'complete'));
     const completions = getLatestWrites(writes.filter(({ action }) => action === 'complete'));
     expect(versions).toMatchObject([{ syncState: 'synced' }]);
-    expect(edits.map(({ text }) => text)).toContain(versions[0].text);
+    expect(edits.map(({ text }) => text)).toContain(versions[0]?.text);
     if (completions.length > 0) {
         expect(completions.map(({ isCompleted }) => isCompleted)).toContain(
-            versions[0].isCompleted,
+            versions[0]?.isCompleted,
         );
     }
 }
 
 /** An edit made after the deletion stays on its own device, as failed. */
-function expectDeletionToHold(versions, writes, device) {
+function expectDeletionToHold(
+    versions: VisibleRecord[],
+    writes: Write[],
+    device: UnreliableDevice,
+) {
     const edits = getLatestWrites(writes.filter(({ action }) => action !== 'complete'));
     expect(versions.filter(({ syncState }) => syncState !== 'failed')).toEqual([]);
     if (edits.every((edit) => edit.action === 'save' && edit.device === device)) {
-        expect(versions).toMatchObject([{ text: edits[0].text }]);
+        expect(versions).toMatchObject([{ text: edits[0]?.text }]);
     }
 }
 

@@ -1,11 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
-import { measureRenders } from 'reassure';
-import { OverlayProvider } from '@/components/ui/OverlayProvider';
+import type { TabScreenProps } from '@/navigation/types';
 import { JournalScreen } from '@/screens/member/JournalScreen';
-import { ServicesProvider } from '@/services/ServicesContext';
-import { SessionProvider } from '@/session/SessionProvider';
-import { renderSignedIn } from '../support/renderSignedIn';
+import { measureScreenRenders } from './measureScreenRenders';
 
 const LATEST_TIME = Date.parse('2027-01-10T20:00:00.000Z');
 const DAY_MS = 86_400_000;
@@ -19,7 +15,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 108 }),
 }));
 
-function createEntry(index) {
+function createEntry(index: number) {
     const createdAt = new Date(LATEST_TIME - index * DAY_MS).toISOString();
     const body = `Entry ${index}. ${PARAGRAPH}`;
     return { id: `entry-${index}`, body, createdAt, updatedAt: createdAt, deletedAt: null };
@@ -28,25 +24,9 @@ function createEntry(index) {
 // The stub serves every row in one response, as if the member had scrolled through all of them.
 it.each([50, 5_000])('Journal with %i rows', async (rowCount) => {
     const items = Array.from({ length: rowCount }, (_, index) => createEntry(index));
-    let services;
-    await measureRenders(<JournalScreen route={{}} />, {
-        async beforeEach() {
-            services = await renderSignedIn(<></>, {
-                responses: { 'GET /me/journal-entries': { items, nextCursor: null } },
-            });
-            // Otherwise only the smaller list would start from a persisted cache.
-            services.keyValueStorage.setWritesFailing(true);
-            await screen.unmountAsync();
-        },
-        wrapper: ({ children }) => (
-            <ServicesProvider services={services}>
-                <SessionProvider>
-                    <NavigationContainer>
-                        <OverlayProvider>{children}</OverlayProvider>
-                    </NavigationContainer>
-                </SessionProvider>
-            </ServicesProvider>
-        ),
-        scenario: () => screen.findByText(/^Entry 0\./),
-    });
+    await measureScreenRenders(
+        <JournalScreen {...({ route: {} } as TabScreenProps<'Journal'>)} />,
+        { responses: { 'GET /me/journal-entries': { items, nextCursor: null } } },
+        () => screen.findByText(/^Entry 0\./),
+    );
 });

@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     searchButton: {
         marginVertical: -spacing.md,
         marginLeft: -spacing.md,
-        marginRight: -spacing.xs,
+        marginRight: -spacing.sm,
     },
     searchField: { flex: 1 },
 });

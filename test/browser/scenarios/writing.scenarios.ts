@@ -1,28 +1,28 @@
 import { defineScenarios } from '../support/defineScenarios';
 
-const pressButton =
-    (name) =>
-    ({ page }) =>
-        page.getByRole('button', { name, exact: true }).first().click();
-const pressTab =
-    (name) =>
-    ({ page }) =>
-        page.getByRole('tab', { name }).click();
-const pressCheckbox = ({ page }) => page.getByRole('checkbox').first().click();
-const fillField =
-    (name, text) =>
-    ({ page }) =>
-        page.getByRole('textbox', { name }).fill(text);
-const fillSearch =
-    (text) =>
-    ({ page }) =>
-        page.getByRole('searchbox').fill(text);
-const refuseWrites =
-    (pathPattern) =>
-    ({ app }) =>
-        app.failRequests(pathPattern, 409, 'record_deleted');
+type Step = NonNullable<Parameters<typeof defineScenarios>[1][number]['steps']>;
 
-function chainSteps(...steps) {
+const pressCheckbox: Step = ({ page }) => page.getByRole('checkbox').first().click();
+const refuseEntryWrites: Step = ({ app }) =>
+    app.failRequests(/journal-entries\/./, 409, 'record_deleted');
+
+function pressButton(name: string | RegExp): Step {
+    return ({ page }) => page.getByRole('button', { name, exact: true }).first().click();
+}
+
+function pressTab(name: string): Step {
+    return ({ page }) => page.getByRole('tab', { name }).click();
+}
+
+function fillField(name: string, text: string): Step {
+    return ({ page }) => page.getByRole('textbox', { name }).fill(text);
+}
+
+function fillSearch(text: string): Step {
+    return ({ page }) => page.getByRole('searchbox').fill(text);
+}
+
+function chainSteps(...steps: Step[]): Step {
     return async (context) => {
         for (const step of steps) {
             await step(context);
@@ -42,7 +42,7 @@ const typeEntry = chainSteps(
 const saveEntry = chainSteps(typeEntry, pressButton('Save'));
 const openGoals = pressButton('See all goals');
 const openPlan = pressButton('Recovery plan');
-const openMemberTab = (memberName, tabName) =>
+const openMemberTab = (memberName: string, tabName: string) =>
     chainSteps(
         fillSearch(memberName),
         pressButton(new RegExp(`^${memberName}.*check-in`)),
@@ -64,7 +64,7 @@ defineScenarios('journal', [
     {
         name: 'failed',
         login: 'jordan',
-        arrange: refuseWrites(/journal-entries\/./),
+        arrange: refuseEntryWrites,
         steps: saveEntry,
     },
     { name: 'search', login: 'jordan', steps: chainSteps(openSearch, fillSearch('night')) },
