@@ -1,7 +1,7 @@
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generatedTypes.ts';
-import type { SessionContext } from '../../db/sessionTransaction.ts';
+import type { Caller, SessionContext } from '../../db/sessionTransaction.ts';
 import { MAX_UNREAD_COUNT, type Conversation, type Message } from './schemas.ts';
 
 const PREVIEW_LENGTH = 120;
@@ -41,18 +41,26 @@ function selectUnreadMessages(readerId: string): RawBuilder<unknown> {
         LIMIT ${sql.lit(MAX_UNREAD_COUNT)}`;
 }
 
+/** Only chooses the cheapest index for the caller; the policies decide which rows are visible. */
+function narrowConversations({ role, userId, orgId }: Caller): RawBuilder<unknown> {
+    switch (role) {
+        case 'member':
+            return sql`conversations.member_id = ${userId}`;
+        case 'admin':
+            return sql`conversations.org_id = ${orgId}`;
+        default:
+            return sql`conversations.member_id = ANY (ARRAY(SELECT id FROM users WHERE role = 'member'))`;
+    }
+}
+
 export async function countUnreadMessages({ db, caller }: SessionContext): Promise<number> {
-    const isInScope =
-        caller.role === 'member'
-            ? sql`conversations.member_id = ${caller.userId}`
-            : sql`conversations.member_id = ANY (ARRAY(SELECT id FROM users))`;
     const { rows } = await sql<{ count: number }>`
         SELECT count(*) FROM (
             SELECT FROM conversations
             LEFT JOIN conversation_reads reads
                 ON reads.member_id = conversations.member_id AND reads.reader_id = ${caller.userId}
             CROSS JOIN LATERAL (${selectUnreadMessages(caller.userId)}) unread_messages
-            WHERE ${isInScope}
+            WHERE ${narrowConversations(caller)}
                 AND conversations.last_sequence > coalesce(reads.last_read_sequence, 0)
             LIMIT ${sql.lit(MAX_UNREAD_COUNT)}
         ) counted_messages`.execute(db);
@@ -81,7 +89,7 @@ export async function listConversations(
             (SELECT count(*) FROM (${selectUnreadMessages(caller.userId)}) counted) AS unread_count
         FROM (
             SELECT * FROM conversations
-            WHERE org_id = ${caller.orgId} AND last_sequence > 0 AND ${isAfterCursor}
+            WHERE ${narrowConversations(caller)} AND last_sequence > 0 AND ${isAfterCursor}
             ORDER BY last_message_at DESC, id DESC
             LIMIT ${rowCount}
         ) conversations
