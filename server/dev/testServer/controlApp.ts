@@ -22,11 +22,25 @@ export interface TestDependencies extends Dependencies {
 
 type Command = (parameters: Request['body']) => Promise<unknown>;
 
+const DEADLOCK_SQLSTATE = '40P01';
+
+/** Tries again after losing a deadlock to a request that the previous test left in progress. */
+async function truncateTables(dependencies: Dependencies): Promise<void> {
+    try {
+        await dependencies.ownerPool.query('TRUNCATE organizations, rate_limits CASCADE');
+    } catch (error) {
+        if ((error as { code?: string }).code !== DEADLOCK_SQLSTATE) {
+            throw error;
+        }
+        await truncateTables(dependencies);
+    }
+}
+
 function createCommands(dependencies: TestDependencies): Record<string, Command> {
     const { clock, mailer, pushGateway, ownerDb, ownerPool } = dependencies;
     return {
         async reset({ hasDemoData }) {
-            await ownerPool.query('TRUNCATE organizations, rate_limits CASCADE');
+            await truncateTables(dependencies);
             await ownerPool.query(
                 'SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs',
             );
