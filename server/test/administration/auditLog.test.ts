@@ -61,6 +61,14 @@ describe('GET /audit-log', () => {
         ]);
     });
 
+    it('logs a name that holds a lone surrogate', async () => {
+        const { admin } = await server.createProgram();
+        await server.as(admin).patch('/organization', { name: 'Harbor \ud800' });
+        expect((await server.as(admin).get('/audit-log')).body.items).toMatchObject([
+            { details: { value: 'Harbor \ufffd' } },
+        ]);
+    });
+
     it('drops the name of an erased user', async () => {
         const { admin, otherCoach } = await createProgramWithHistory();
         await server.ownerDb.deleteFrom('users').where('id', '=', otherCoach.id).execute();

@@ -47,6 +47,7 @@ describe('a file as spreadsheets save it', () => {
         ['CR line ends', CLEAN_LINES.join('\r')],
         ['a title row', `Residents; January, 2027\n\n${CLEAN_TEXT}`],
         ['empty rows', CLEAN_LINES.join('\n,,,,\n\n')],
+        ['50,000 trailing empty rows', CLEAN_TEXT + '\r\n,,,,'.repeat(50_000)],
         ['a repeated header', `${CLEAN_TEXT}\n${HEADER}`],
         ['an extra column', CLEAN_LINES.map((line) => `"Room, floor",${line}`).join('\n')],
         [
@@ -133,6 +134,11 @@ describe('a file that is refused', () => {
         ['no header', CLEAN_LINES.slice(1).join('\n'), 'email_column_missing'],
         ['only a header', HEADER, 'file_empty'],
         ['two email columns', 'Email,E-mail\na@example.org,b@example.org', 'column_repeated'],
+        [
+            'a person below 10,000 empty rows',
+            `Email${'\n'.repeat(10_001)}a@example.org`,
+            'too_many_rows',
+        ],
         ['2,001 rows', `Email${'\na@example.org'.repeat(2_001)}`, 'too_many_rows'],
     ])('with %s gets its code', (_, content, code) => {
         expect(() => planFile(content)).toThrow(expect.objectContaining({ code }));

@@ -15,15 +15,13 @@ beforeEach(async () => {
 async function checkIn(member, localDate, values = {}) {
     const updatedAt = `${localDate}T17:00:00.000Z`;
     server.clock.setTime(updatedAt);
-    await server
-        .as(member)
-        .put(`/me/check-ins/daily/${localDate}`, {
-            mood: 3,
-            craving: 2,
-            sleepHours: 7,
-            updatedAt,
-            ...values,
-        });
+    await server.as(member).put(`/me/check-ins/daily/${localDate}`, {
+        mood: 3,
+        craving: 2,
+        sleepHours: 7,
+        updatedAt,
+        ...values,
+    });
 }
 
 async function setStatus(member, status, time) {

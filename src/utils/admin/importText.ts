@@ -68,7 +68,7 @@ export function getImportErrorMessage(error: unknown): string {
         email_column_missing: `We couldn’t find a column headed “Email”. Add that heading and save again. ${SAVE_INSTRUCTIONS}`,
         file_empty: 'This file has headings, but no people under them.',
         too_many_rows:
-            'This file has more than 2,000 people. Split it into smaller files and import each one.',
+            'This file has too many rows. Remove the empty ones, or split it into files of up to 2,000 people.',
         column_repeated: `The column “${columnName}” repeats an earlier one. Remove one of them and save again.`,
         file_malformed: `Row ${rowNumber} has a quotation mark that is never closed. Remove it and save again.`,
     });

@@ -30,6 +30,11 @@ interface AuditEvent {
     details?: Record<string, string | number | boolean | string[] | null>;
 }
 
+/** A text column stores a lone surrogate as U+FFFD, but jsonb refuses its JSON escape. */
+function replaceLoneSurrogates(_key: string, value: unknown): unknown {
+    return typeof value === 'string' ? value.replace(/\p{Surrogate}/gu, '\ufffd') : value;
+}
+
 /** Records an administrator's change in the transaction that makes it. */
 export async function recordAuditEvent(
     { db, caller, now }: SessionContext,
@@ -43,7 +48,7 @@ export async function recordAuditEvent(
             action,
             targetUserId,
             relatedUserId,
-            details: JSON.stringify(details),
+            details: JSON.stringify(details, replaceLoneSurrogates),
             createdAt: now,
         })
         .execute();

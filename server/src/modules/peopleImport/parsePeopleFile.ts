@@ -4,6 +4,8 @@ import { findColumn, type Column } from './columns.ts';
 
 export const MAX_FILE_BYTES = 1024 * 1024;
 const MAX_ROW_COUNT = 2_000;
+// Includes empty rows. Parsing blocks the event loop, and 1 MiB can hold a million of them.
+const MAX_RECORD_COUNT = 10_000;
 const HEADER_SEARCH_ROW_COUNT = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
 const CSV_OPTIONS: Options = {
@@ -72,6 +74,11 @@ function parseRecords(text: string, options: Options): string[][] {
     }
 }
 
+/** A spreadsheet saves every formatted row, so thousands of empty ones can follow the last person. */
+function trimTrailingEmptyRows(text: string): string {
+    return /^.*[^\s,;|]/s.exec(text)?.[0] ?? '';
+}
+
 /** The header is the row, under any delimiter, that names an email column and the most others. */
 function findHeader(text: string): Header {
     const candidates = DELIMITERS.flatMap((delimiter) =>
@@ -118,15 +125,14 @@ export function parsePeopleFile(bytes: Buffer): PeopleFile {
     if (bytes.length > MAX_FILE_BYTES) {
         throw new ProblemError(413, 'body_too_large', `content exceeds ${MAX_FILE_BYTES} bytes.`);
     }
-    const text = decodeText(bytes);
+    const text = trimTrailingEmptyRows(decodeText(bytes));
     const header = findHeader(text);
     const columns = listColumns(header);
     const emailIndex = columns.indexOf('email');
+    const records = parseRecords(text, { delimiter: header.delimiter, to: MAX_RECORD_COUNT + 1 });
 
     const rows: FileRow[] = [];
-    for (const [rowIndex, record] of parseRecords(text, {
-        delimiter: header.delimiter,
-    }).entries()) {
+    for (const [rowIndex, record] of records.entries()) {
         const values = record.map(normalizeCell);
         const isHeaderRepeated = values[emailIndex] === header.cells[emailIndex];
         // A row of only ignored cells, such as a prefilled row number, names no person.
@@ -135,13 +141,6 @@ export function parsePeopleFile(bytes: Buffer): PeopleFile {
         );
         if (rowIndex <= header.rowIndex || isHeaderRepeated || isBlank) {
             continue;
-        }
-        if (rows.length === MAX_ROW_COUNT) {
-            throw new ProblemError(
-                422,
-                'too_many_rows',
-                `The file has more than ${MAX_ROW_COUNT} rows.`,
-            );
         }
         rows.push({
             rowNumber: rowIndex + 1,
@@ -152,6 +151,13 @@ export function parsePeopleFile(bytes: Buffer): PeopleFile {
             ),
             hasExtraCells: values.slice(columns.length).some(Boolean),
         });
+    }
+    if (rows.length > MAX_ROW_COUNT || records.length > MAX_RECORD_COUNT) {
+        throw new ProblemError(
+            422,
+            'too_many_rows',
+            `The file has more than ${MAX_ROW_COUNT} rows with a person, or ${MAX_RECORD_COUNT} in all.`,
+        );
     }
     if (rows.length === 0) {
         throw new ProblemError(422, 'file_empty', 'The file has no row below its header.');
