@@ -65,7 +65,7 @@ describe('the daily check-in', () => {
     it('lets a screen reader adjust cravings and hear the value', async () => {
         await launchApp((await server.createProgram()).member);
         await pressButton('Check in');
-        const slider = await screen.findByRole('slider', { name: 'Cravings' });
+        const slider = await screen.findByRole('adjustable', { name: 'Cravings' });
 
         fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

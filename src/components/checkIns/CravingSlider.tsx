@@ -27,8 +27,7 @@ export function CravingSlider({ value, onValueChange }: CravingSliderProps): Rea
     return (
         <View
             accessible
-            role="slider"
-            // iOS derives the adjustable trait from `accessibilityRole`.
+            // `role="slider"` would not set the adjustable trait on iOS.
             accessibilityRole="adjustable"
             aria-label="Cravings"
             aria-valuemin={0}
