@@ -32,7 +32,7 @@ const validationSchema = object({
     hasAgreed: boolean().isTrue('Tick the box to join.'),
 });
 
-const DETAILS_SUMMARY = 'Check your details above.';
+const DETAILS_SUMMARY = 'Check your name, email and password.';
 
 /** The form is longer than a small screen, so a field's own error can be out of view. */
 function getErrorSummary({

@@ -3,16 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
-import { spacing } from '@/theme';
+import { spacing, useIsCompactLayout } from '@/theme';
 
 interface BrandHeaderProps {
     message?: string;
 }
 
 export function BrandHeader({ message }: BrandHeaderProps): ReactElement {
+    // On a small screen the logo would push "Get help now" out of view.
+    const isCompact = useIsCompactLayout();
     return (
         <View style={styles.header}>
-            <Logo />
+            {!isCompact && <Logo />}
             <View style={styles.text}>
                 <Wordmark isLarge />
                 {message ? (
