@@ -1,12 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { cleanupAsync, render, screen } from '@testing-library/react-native';
-import { configure, measureRenders } from 'reassure';
-import { OverlayProvider } from '@/components/ui/OverlayProvider';
+import { screen } from '@testing-library/react-native';
 import { AlertsScreen } from '@/screens/staff/AlertsScreen';
 import { RosterScreen } from '@/screens/staff/RosterScreen';
-import { ServicesProvider } from '@/services/ServicesContext';
-import { SessionProvider } from '@/session/SessionProvider';
-import { renderSignedIn } from '../support/renderSignedIn';
+import { measureScreenRenders } from './measureScreenRenders';
 
 const ROW_COUNTS = [50, 5_000];
 const TODAY = '2027-01-11';
@@ -19,9 +14,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
-
-// Reassure's default cleanup returns before the unmount ends, which breaks the next run's render.
-configure({ testingLibrary: { render, cleanup: cleanupAsync } });
 
 function createMember(index) {
     return {
@@ -58,26 +50,11 @@ function createPage(rowCount, createRow) {
 
 /** Measures the renders from mounting to the first row, with every row in one response. */
 function measureFirstRow(element, responses) {
-    let services;
-    return measureRenders(element, {
-        async beforeEach() {
-            services = await renderSignedIn(<></>, {
-                user: { role: 'admin' },
-                responses: { 'GET /houses': { items: [] }, ...responses },
-            });
-            await cleanupAsync();
-        },
-        wrapper: ({ children }) => (
-            <ServicesProvider services={services}>
-                <SessionProvider>
-                    <NavigationContainer>
-                        <OverlayProvider>{children}</OverlayProvider>
-                    </NavigationContainer>
-                </SessionProvider>
-            </ServicesProvider>
-        ),
-        scenario: () => screen.findByText('Member 0'),
-    });
+    return measureScreenRenders(
+        element,
+        { user: { role: 'admin' }, responses: { 'GET /houses': { items: [] }, ...responses } },
+        () => screen.findByText('Member 0'),
+    );
 }
 
 it.each(ROW_COUNTS)('Roster with %i rows', async (rowCount) => {
