@@ -36,18 +36,10 @@ export function InvitePersonScreen({
         <FormFrame
             title="Invite someone"
             dismissal="close"
-            footer={
-                <>
-                    <Button
-                        label="Invite someone else"
-                        variant="secondary"
-                        onPress={() => setSentInvite(null)}
-                    />
-                    <Button label="Done" onPress={() => navigation.goBack()} />
-                </>
-            }
+            footer={<Button label="Done" onPress={() => navigation.goBack()} />}
         >
             <EmptyState
+                isCompact
                 icon="mail"
                 tone="success"
                 title={`${sentInvite.displayName} is invited`}
@@ -59,6 +51,11 @@ export function InvitePersonScreen({
                 </Text>
                 <InviteLinkActions invite={sentInvite} />
             </Card>
+            <Button
+                label="Invite someone else"
+                variant="secondary"
+                onPress={() => setSentInvite(null)}
+            />
         </FormFrame>
     );
 }
