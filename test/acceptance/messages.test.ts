@@ -122,7 +122,7 @@ describe('a member', () => {
         for (const body of bodies) {
             await sendMessage(body);
         }
-        await waitFor(() => expect(screen.queryAllByText('Sending…')).toHaveLength(0));
+        await waitFor(() => expect(screen.queryAllByText('Sending…').length).toBe(0));
         expect(listShownTexts(/^Note /)).toEqual(bodies);
 
         await device.kill();
@@ -263,7 +263,7 @@ describe('a coach', () => {
         fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
         fireEvent.press(await screen.findByRole('button', { name: 'Delete message' }));
         await waitFor(() =>
-            expect(screen.queryAllByText('I am.', { includeHiddenElements: true })).toHaveLength(0),
+            expect(screen.queryAllByText('I am.', { includeHiddenElements: true }).length).toBe(0),
         );
     });
 

@@ -25,6 +25,7 @@ const SCROLL_ANCHORING = {
 
 export function MessageList({ items, older, ...actions }: MessageListProps): ReactElement {
     const listRef = useRef<FlashListRef<ThreadItem>>(null);
+    const previousOffset = useRef(0);
     const [isAwayFromEnd, setIsAwayFromEnd] = useState(false);
     const today = useClockValue((time) => serializeLocalDate(new Date(time)));
     const lastItem = items.at(-1);
@@ -39,11 +40,24 @@ export function MessageList({ items, older, ...actions }: MessageListProps): Rea
     function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
         const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
         const remainingHeight = contentSize.height - contentOffset.y - layoutMeasurement.height;
-        setIsAwayFromEnd(remainingHeight > layoutMeasurement.height * END_THRESHOLD);
+        if (remainingHeight <= layoutMeasurement.height * END_THRESHOLD) {
+            setIsAwayFromEnd(false);
+        } else if (contentOffset.y < previousOffset.current) {
+            // Only scrolling up leaves the end; a shrinking viewport also adds to `remainingHeight`.
+            setIsAwayFromEnd(true);
+        }
+        previousOffset.current = contentOffset.y;
+    }
+
+    /** Keeps the newest message in view when the keyboard opens or the composer grows. */
+    function handleLayout(): void {
+        if (!isAwayFromEnd) {
+            listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+        }
     }
 
     return (
-        <View style={styles.list}>
+        <View onLayout={handleLayout} style={styles.list}>
             <FlashList
                 ref={listRef}
                 testID="message-list"

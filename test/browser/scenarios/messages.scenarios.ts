@@ -43,6 +43,9 @@ defineScenarios('messages', [
         async steps({ page }) {
             await openMessages({ page });
             await page.getByRole('textbox').fill('One more thing. '.repeat(260));
+            await expect(
+                page.getByText('Thank you for writing all of this down.'),
+            ).toBeInViewport();
         },
     },
     { name: 'inbox', login: 'maya', steps: openInbox },

@@ -22,12 +22,19 @@ export async function markMessagesRead(
 
     const movedRead = await db
         .insertInto('conversationReads')
-        .values({
-            orgId: caller.orgId,
-            memberId,
-            readerId: caller.userId,
-            lastReadSequence: sequence,
-        })
+        .columns(['orgId', 'memberId', 'readerId', 'lastReadSequence'])
+        // After a concurrent reassignment this selects nothing, where VALUES would violate a policy.
+        .expression((eb) =>
+            eb
+                .selectFrom('conversations')
+                .select([
+                    'orgId',
+                    'memberId',
+                    sql`${caller.userId}::uuid`.as('readerId'),
+                    sql`${sequence}::integer`.as('sequence'),
+                ])
+                .where('memberId', '=', memberId),
+        )
         .onConflict((conflict) =>
             conflict
                 .columns(['memberId', 'readerId'])
