@@ -1,14 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, screen } from '@testing-library/react-native';
-import type { ReactElement } from 'react';
-import { measureRenders } from 'reassure';
-import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { MessagesScreen } from '@/screens/member/MessagesScreen';
-import { ServicesProvider } from '@/services/ServicesContext';
-import { SessionProvider } from '@/session/SessionProvider';
-import type { FakeServices } from '../../dev/fakes/createFakeServices';
-import { renderSignedIn } from '../support/renderSignedIn';
 import { createMessage, MEMBER_ID } from '../support/socketFixture';
+import { measureScreenRenders } from './measureScreenRenders';
 
 // A phone's viewport. In the default one, the start of the list is in view and loads another page.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
@@ -23,28 +16,10 @@ function measureThread(messageCount: number, interact?: () => void) {
     const items = Array.from({ length: messageCount }, (_, index) =>
         createMessage(messageCount - index, { readBy: [MEMBER_ID] }),
     );
-    let services: FakeServices;
-    return measureRenders(<MessagesScreen />, {
-        warmupRuns: 5,
-        async beforeEach() {
-            services = await renderSignedIn(<></>, {
-                responses: { [`GET /members/${MEMBER_ID}/messages`]: { items, nextCursor: null } },
-            });
-            await screen.unmountAsync();
-        },
-        wrapper: ({ children }: { children: ReactElement }) => (
-            <ServicesProvider services={services}>
-                <SessionProvider>
-                    <NavigationContainer>
-                        <OverlayProvider>{children}</OverlayProvider>
-                    </NavigationContainer>
-                </SessionProvider>
-            </ServicesProvider>
-        ),
-        async scenario() {
-            await screen.findByText(`Message ${messageCount}`);
-            interact?.();
-        },
+    const responses = { [`GET /members/${MEMBER_ID}/messages`]: { items, nextCursor: null } };
+    return measureScreenRenders(<MessagesScreen />, { responses }, async () => {
+        await screen.findByText(`Message ${messageCount}`);
+        interact?.();
     });
 }
 
