@@ -28,6 +28,7 @@ CREATE TABLE check_ins (
     FOREIGN KEY (org_id, member_id) REFERENCES users (org_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON check_ins (member_id, local_date DESC, kind DESC);
+CREATE INDEX ON check_ins (org_id, local_date) INCLUDE (member_id) WHERE kind = 'daily';
 
 ALTER TABLE check_ins ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, UPDATE ON check_ins TO handrail_app;

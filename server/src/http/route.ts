@@ -31,9 +31,13 @@ interface Input<Params extends Schema, Query extends Schema, Body extends Schema
     params: Parsed<Params>;
     query: Parsed<Query>;
     body: Parsed<Body>;
+    dependencies: Dependencies;
+}
+
+interface PublicContext {
+    now: Date;
     /** The client's IP address. */
     address: string;
-    dependencies: Dependencies;
 }
 
 type AnyContract = RouteContract<ObjectSchema, ObjectSchema, Schema, Schema>;
@@ -53,7 +57,6 @@ function readInput<Params extends Schema, Query extends Schema, Body extends Sch
         params: (params && parseInput(params, request.params, 'params')) as Parsed<Params>,
         query: (query && parseInput(query, request.query, 'query')) as Parsed<Query>,
         body: (body && parseInput(body, request.body, 'body')) as Parsed<Body>,
-        address: request.ip ?? '',
         dependencies,
     };
 }
@@ -123,7 +126,7 @@ export function definePublicRoute<
 >(
     definition: RouteContract<Params, Query, Body, Response> & {
         handler: (
-            context: { now: Date } & Input<Params, Query, Body>,
+            context: PublicContext & Input<Params, Query, Body>,
         ) => Promise<NoInfer<Returned<Response>>>;
     },
 ): Route {
@@ -131,6 +134,7 @@ export function definePublicRoute<
     function execute(request: Request, dependencies: Dependencies): Promise<unknown> {
         return handler({
             now: dependencies.clock.now(),
+            address: request.ip ?? '',
             ...readInput<Params, Query, Body>(contract, request, dependencies),
         });
     }

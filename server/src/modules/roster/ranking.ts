@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
-import type { Database } from '../../db/database.ts';
+import type { SessionContext } from '../../db/sessionTransaction.ts';
 import { createTextSchema, idSchema } from '../../http/fields.ts';
 import { decodeCursor } from '../../http/pagination.ts';
 import type { RosterQuery } from './schemas.ts';
@@ -25,13 +25,6 @@ interface RosterRanking {
     sortKeys: SortKey[];
 }
 
-/** Whether the current row of `users` has a daily check-in on localDate. */
-export function selectHasCheckedIn(localDate: string): RawBuilder<boolean> {
-    return sql`EXISTS (
-        SELECT FROM check_ins WHERE member_id = users.id AND local_date = ${localDate} AND kind = 'daily'
-    )`;
-}
-
 function createFilter({ search, houseId, needsSupport, cursor }: RosterQuery): RawBuilder<boolean> {
     const sortKey = decodeCursor(cursor, sortKeySchema);
     const conditions = [sql`true`];
@@ -53,21 +46,27 @@ function createFilter({ search, houseId, needsSupport, cursor }: RosterQuery): R
 /**
  * Computes the totals and one page's order in a single pass over the visible members: by most
  * urgent alert, then those who have not checked in on localDate, then the rest, each by name.
+ * Filtering by org_id reads alerts and check-ins as one index range each, not a lookup a member.
  */
 export async function rankRoster(
-    db: Database,
+    { db, caller }: SessionContext,
     localDate: string,
     query: RosterQuery,
 ): Promise<RosterRanking> {
     const { rows } = await sql<RosterRanking>`
-        WITH members AS MATERIALIZED (
-            SELECT id, house_id, lower(display_name) AS sort_name,
-                ${selectHasCheckedIn(localDate)} AS has_checked_in,
-                (
-                    SELECT min(array_position('{high_craving,low_mood_streak,missed_checkin}', type))
-                    FROM alerts WHERE member_id = users.id AND alerts.status <> 'resolved'
-                ) AS alert_priority
-            FROM users WHERE role = 'member' AND status = 'active'
+        WITH unresolved_alerts AS MATERIALIZED (
+            SELECT member_id,
+                array_position('{high_craving,low_mood_streak,missed_checkin}', min(type)) AS priority
+            FROM alerts WHERE org_id = ${caller.orgId} AND status <> 'resolved'
+            GROUP BY member_id
+        ), members AS MATERIALIZED (
+            SELECT id, house_id, lower(display_name) AS sort_name, priority AS alert_priority,
+                id IN (
+                    SELECT member_id FROM check_ins
+                    WHERE org_id = ${caller.orgId} AND local_date = ${localDate} AND kind = 'daily'
+                ) AS has_checked_in
+            FROM users LEFT JOIN unresolved_alerts ON member_id = id
+            WHERE role = 'member' AND status = 'active'
         ), page AS (
             SELECT priority, sort_name, id
             FROM members, coalesce(alert_priority, CASE
