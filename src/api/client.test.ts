@@ -37,6 +37,13 @@ it('rejects a proxy’s 401 page as a NetworkError', async () => {
     await expect(api.GET('/me')).rejects.toThrow(NetworkError);
 });
 
+it.each(['', '{"user":{"id"'])('rejects the truncated body %j as a NetworkError', async (body) => {
+    const { api } = await createClientFixture(
+        async () => new Response(body, { headers: { 'Content-Type': 'application/json' } }),
+    );
+    await expect(api.GET('/me')).rejects.toThrow(NetworkError);
+});
+
 it('aborts a request that exceeds its timeout', async () => {
     const fetchUntilAborted: FetchFunction = ({ signal }) =>
         new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
