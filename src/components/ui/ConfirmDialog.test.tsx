@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native';
 import { renderWithProviders } from '../../../test/support/renderWithProviders';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Text } from './Text';
@@ -33,6 +33,18 @@ describe('ConfirmDialog', () => {
         renderWithProviders(createScreen(true));
         screen.rerender(createScreen(false));
         expect(screen.getByText('Journal')).toBeOnTheScreen();
+    });
+
+    it('closes the keyboard of the screen below', () => {
+        const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+        renderWithProviders(createScreen(true));
+        expect(dismissKeyboard).toHaveBeenCalledTimes(1);
+    });
+
+    it('announces its title', () => {
+        const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+        renderWithProviders(createScreen(true));
+        expect(announce).toHaveBeenCalledWith('Delete this entry?');
     });
 
     it("cancels on Android's back button", () => {

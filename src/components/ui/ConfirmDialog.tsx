@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { createThemedStyles, durations, radii, sizes, spacing } from '@/theme';
 import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { ModalLayer } from './ModalLayer';
+import { OverlayScrollView } from './OverlayScrollView';
 import { Portal } from './Portal';
 import { Text } from './Text';
 
@@ -43,11 +44,7 @@ export function ConfirmDialog({
         <Portal>
             <ModalLayer role="alertdialog" label={title} alignment="center" onDismiss={onCancel}>
                 <Animated.View entering={FadeIn.duration(durations.short)} style={styles.dialog}>
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        alwaysBounceVertical={false}
-                        contentContainerStyle={styles.content}
-                    >
+                    <OverlayScrollView contentStyle={styles.content}>
                         <Text variant="heading" role="heading">
                             {title}
                         </Text>
@@ -63,7 +60,7 @@ export function ConfirmDialog({
                             />
                             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
                         </View>
-                    </ScrollView>
+                    </OverlayScrollView>
                 </Animated.View>
             </ModalLayer>
         </Portal>

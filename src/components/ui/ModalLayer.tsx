@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, durations, spacing } from '@/theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ModalLayerProps {
     role: 'dialog' | 'alertdialog';
@@ -24,6 +25,8 @@ export function ModalLayer({
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const dismissLayer = useEffectEvent(onDismiss);
+    // Screen readers announce a native modal by themselves, but not a view that covers the screen.
+    useAnnouncement(label);
 
     useEffect(() => {
         if (Platform.OS !== 'android') {
@@ -57,6 +60,7 @@ export function ModalLayer({
                 >
                     <Pressable
                         aria-hidden
+                        accessible={false}
                         tabIndex={-1}
                         // A tap beside an open keyboard closes only the keyboard, so typed text stays.
                         onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onDismiss())}

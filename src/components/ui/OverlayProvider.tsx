@@ -37,6 +37,7 @@ export function OverlayProvider({ children }: OverlayProviderProps): ReactElemen
                 {[...overlays].map(([id, content], index) => (
                     <View
                         key={id}
+                        collapsable={false}
                         aria-hidden={index < overlays.size - 1}
                         style={StyleSheet.absoluteFill}
                     >

@@ -1,4 +1,5 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useOverlayHost } from './OverlayContext';
 
 interface PortalProps {
@@ -13,6 +14,8 @@ export function Portal({ children }: PortalProps): null {
     const id = useId();
     const { setOverlay, removeOverlay } = useOverlayHost();
 
+    // A focused input below the overlay would keep its keyboard, and still receive keystrokes.
+    useLayoutEffect(() => Keyboard.dismiss(), []);
     useLayoutEffect(() => setOverlay(id, children), [children, id, setOverlay]);
     useLayoutEffect(() => () => removeOverlay(id), [id, removeOverlay]);
 

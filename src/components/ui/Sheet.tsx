@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import { View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, durations, radii, sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
+import { OverlayScrollView } from './OverlayScrollView';
 import { Portal } from './Portal';
 import { Text } from './Text';
 
@@ -16,6 +17,9 @@ interface SheetProps {
     children: ReactNode;
 }
 
+// SlideInDown ends at the position measured at its start, which is stale once the keyboard opens.
+const ENTRANCE = FadeInDown.duration(durations.medium);
+
 export function Sheet({ isVisible, title, onClose, children }: SheetProps): ReactElement | null {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
@@ -25,10 +29,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
     return (
         <Portal>
             <ModalLayer role="dialog" label={title} alignment="flex-end" onDismiss={onClose}>
-                <Animated.View
-                    entering={SlideInDown.duration(durations.medium)}
-                    style={styles.sheet}
-                >
+                <Animated.View entering={ENTRANCE} style={styles.sheet}>
                     <View style={styles.header}>
                         <Text variant="heading" role="heading" style={styles.title}>
                             {title}
@@ -40,16 +41,14 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps): Reac
                             onPress={onClose}
                         />
                     </View>
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        alwaysBounceVertical={false}
-                        contentContainerStyle={[
+                    <OverlayScrollView
+                        contentStyle={[
                             styles.content,
                             { paddingBottom: insets.bottom + spacing.lg },
                         ]}
                     >
                         {children}
-                    </ScrollView>
+                    </OverlayScrollView>
                 </Animated.View>
             </ModalLayer>
         </Portal>
