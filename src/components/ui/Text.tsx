@@ -33,7 +33,14 @@ export function Text({
         <NativeText
             maxFontSizeMultiplier={fontScaleLimits.content}
             {...textProps}
-            style={[typography[variant], { color: foregrounds[color], textAlign: align }, style]}
+            style={[
+                typography[variant],
+                { color: foregrounds[color], textAlign: align },
+                style,
+                // iOS shrinks the font but not `lineHeight`, so a frame that rounds to less than
+                // `lineHeight` would reduce the text to 4 points.
+                textProps.adjustsFontSizeToFit && { lineHeight: undefined },
+            ]}
         />
     );
 }

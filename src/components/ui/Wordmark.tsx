@@ -11,10 +11,11 @@ export function Wordmark({ isLarge = false }: WordmarkProps): ReactElement {
     const textProps = {
         variant: 'title',
         maxFontSizeMultiplier: fontScaleLimits.bar,
+        adjustsFontSizeToFit: true,
         style: isLarge && styles.large,
     } as const;
     return (
-        <Text {...textProps} role="heading" aria-level={1} numberOfLines={1} adjustsFontSizeToFit>
+        <Text {...textProps} role="heading" aria-level={1} numberOfLines={1}>
             Hand
             <Text {...textProps} color="accent">
                 rail
