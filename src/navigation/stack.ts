@@ -18,7 +18,11 @@ export interface FeatureScreens {
 }
 
 /** Screens draw their own header, with `StackFrame` or `TabFrame`. */
-export const STACK_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+export const STACK_OPTIONS: NativeStackNavigationOptions = {
+    headerShown: false,
+    // From iOS 26 a swipe anywhere goes back by default, including a drag on a slider or a chart.
+    fullScreenGestureEnabled: false,
+};
 
 /** For a form with a close button. iOS would draw `presentation: 'modal'` above the lock screen. */
 export const FORM_SCREEN_OPTIONS: NativeStackNavigationOptions = {
