@@ -1,6 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
+import { useSession } from '@/hooks/useSession';
 import { useServices } from '@/services/ServicesContext';
 import { parseAccountLink, type AccountLink } from '@/utils/accountLinks';
+import { readLaunchUrl } from './readLaunchUrl';
 
 interface IncomingLink {
     link: AccountLink | null;
@@ -9,7 +11,8 @@ interface IncomingLink {
 
 /** Holds the latest invite or reset link, from a cold start too, until it has been opened. */
 export function useIncomingLink(): IncomingLink {
-    const { links } = useServices();
+    const services = useServices();
+    const [wasSignedInAtLaunch] = useState(useSession().status === 'signedIn');
     const [link, setLink] = useState<AccountLink | null>(null);
 
     useEffect(() => {
@@ -19,9 +22,9 @@ export function useIncomingLink(): IncomingLink {
                 setLink(parsedLink);
             }
         }
-        void links.getInitialUrl().then(receiveUrl);
-        return links.subscribe(receiveUrl);
-    }, [links]);
+        void readLaunchUrl(services, wasSignedInAtLaunch).then(receiveUrl);
+        return services.links.subscribe(receiveUrl);
+    }, [services, wasSignedInAtLaunch]);
 
     return { link, clearLink: useCallback(() => setLink(null), []) };
 }

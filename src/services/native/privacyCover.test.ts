@@ -11,6 +11,8 @@ jest.mock('expo-screen-capture', () => ({
 
 const isIos = Platform.OS === 'ios';
 
+beforeEach(() => jest.clearAllMocks());
+
 it("turns on the platform's app-switcher protection", async () => {
     await nativePrivacyCover.enable();
     expect(
@@ -19,6 +21,20 @@ it("turns on the platform's app-switcher protection", async () => {
             : ScreenCapture.preventScreenCaptureAsync,
     ).toHaveBeenCalled();
 });
+
+if (!isIos) {
+    it('releases the earlier request first, so that a recreated activity is protected', async () => {
+        const callNames: string[] = [];
+        jest.mocked(ScreenCapture.allowScreenCaptureAsync).mockImplementationOnce(async () => {
+            callNames.push('allow');
+        });
+        jest.mocked(ScreenCapture.preventScreenCaptureAsync).mockImplementationOnce(async () => {
+            callNames.push('prevent');
+        });
+        await nativePrivacyCover.enable();
+        expect(callNames).toEqual(['allow', 'prevent']);
+    });
+}
 
 it("turns off the platform's app-switcher protection", async () => {
     await nativePrivacyCover.disable();
