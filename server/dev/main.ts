@@ -38,8 +38,12 @@ async function seedIfEmpty(ownerDb: Database): Promise<void> {
     await seedDemoData(ownerDb, systemClock.now(), isTimezoneName(timeZone) ? timeZone : 'UTC');
 }
 
+/** The port of `npm run dev:phone`. Without a terminal of its own, Expo prints no LAN address. */
+const METRO_PORT = 8081;
+
 async function printSummary({ ownerDb, publicUrl }: Dependencies, port: number): Promise<void> {
     console.log(`Server: http://localhost:${port}, and ${publicUrl} from a phone`);
+    console.log(`Development build: open http://${getLanAddress()}:${METRO_PORT}`);
     if (
         !(await ownerDb
             .selectFrom('users')
