@@ -1,13 +1,10 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { measureAsyncFunction, measureRenders } from 'reassure';
-import { OverlayProvider } from '@/components/ui/OverlayProvider';
+import { measureAsyncFunction } from 'reassure';
 import { HistoryScreen } from '@/screens/member/HistoryScreen';
-import { ServicesProvider } from '@/services/ServicesContext';
-import { SessionProvider } from '@/session/SessionProvider';
 import { addLocalDays } from '@/utils/localDates';
 import { App } from '../../App';
 import { renderSignedIn } from '../support/renderSignedIn';
+import { measureScreenRenders } from './measureScreenRenders';
 
 const MEMBER_ID = 'member';
 const YESTERDAY = '2027-01-10';
@@ -39,24 +36,23 @@ function createCheckIn(index) {
     };
 }
 
-/** Returns a signed-in device that is not running. Its stub serves every row in one response. */
-async function createDevice(rowCount) {
+/** The stub serves every row in one response. */
+function createSessionOptions(rowCount) {
     const period = { id: 'period', startDate: '2026-11-25', endedAt: null };
     const checkIns = Array.from({ length: rowCount }, (_, index) => createCheckIn(index));
-    const services = await renderSignedIn(<></>, {
+    return {
         user: { id: MEMBER_ID },
         responses: {
             [`GET /members/${MEMBER_ID}/check-ins`]: { items: checkIns, nextCursor: null },
             [`GET /members/${MEMBER_ID}/sobriety-periods`]: { items: [period], nextCursor: null },
         },
-    });
-    await cleanupAsync();
-    return services;
+    };
 }
 
 /** Returns an offline device whose encrypted cache holds Home's data. */
 async function createOfflineDevice() {
-    const services = await createDevice(FIRST_PAGE_ROW_COUNT);
+    const services = await renderSignedIn(<></>, createSessionOptions(FIRST_PAGE_ROW_COUNT));
+    await cleanupAsync();
     render(<App services={services} />);
     await screen.findByText('47');
     await screen.findByText('Sun');
@@ -94,20 +90,7 @@ it('Saving a check-in until Home shows Done', async () => {
 });
 
 it.each([50, 5_000])('History with %i rows', async (rowCount) => {
-    let services;
-    await measureRenders(<HistoryScreen />, {
-        async beforeEach() {
-            services = await createDevice(rowCount);
-        },
-        wrapper: ({ children }) => (
-            <ServicesProvider services={services}>
-                <SessionProvider>
-                    <NavigationContainer>
-                        <OverlayProvider>{children}</OverlayProvider>
-                    </NavigationContainer>
-                </SessionProvider>
-            </ServicesProvider>
-        ),
-        scenario: () => screen.findByText('Saturday, Jan 9'),
-    });
+    await measureScreenRenders(<HistoryScreen />, createSessionOptions(rowCount), () =>
+        screen.findByText('Saturday, Jan 9'),
+    );
 });

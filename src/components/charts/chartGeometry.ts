@@ -14,7 +14,7 @@ export interface ChartTick {
 }
 
 export const CHART_HEIGHT = 160;
-export const PLOT_PADDING = { top: 8, right: 26, bottom: 28, left: 22 };
+export const PLOT_PADDING = { top: 8, right: 26, bottom: 28, left: 30 };
 
 function getPlotWidth(chartWidth: number): number {
     return chartWidth - PLOT_PADDING.left - PLOT_PADDING.right;

@@ -1,8 +1,9 @@
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { Text } from '@/components/ui/Text';
 import { fontScaleLimits, getMoodLabel } from '@/theme';
 import type { CheckInDay } from '@/utils/checkInTrend';
-import { formatRelativeDay } from '@/utils/dateFormat';
+import { parseLocalDate } from '@/utils/localDates';
 
 interface TrendTooltipProps {
     day: CheckInDay;
@@ -20,7 +21,9 @@ export function TrendTooltip({
 }: TrendTooltipProps): ReactElement {
     return (
         <>
-            <Text {...TEXT_PROPS}>{formatRelativeDay(localDate, today)}</Text>
+            <Text {...TEXT_PROPS}>
+                {localDate === today ? 'Today' : format(parseLocalDate(localDate), 'EEE, MMM d')}
+            </Text>
             {checkIn ? (
                 <>
                     <Text {...TEXT_PROPS} color="accent">
