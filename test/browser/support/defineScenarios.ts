@@ -68,7 +68,21 @@ async function listAccessibilityViolations(page: Page): Promise<string[]> {
     );
 }
 
-/** Each scenario yields a screenshot under `npm run screenshots`, and an axe scan under `npm test`. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+    await page.emulateMedia({ colorScheme });
+    // The media query's listeners run in the next frame, and React commits before the one after.
+    await page.evaluate(
+        () =>
+            new Promise((resolve) =>
+                requestAnimationFrame(() => requestAnimationFrame(() => setTimeout(resolve, 50))),
+            ),
+    );
+}
+
+/**
+ * In each theme, a scenario yields a screenshot under `npm run screenshots`, and an axe scan under
+ * `npm test`.
+ */
 export function defineScenarios(featureName: string, scenarios: Scenario[]): void {
     for (const scenario of scenarios) {
         test(`${featureName}/${scenario.name}`, async ({
@@ -76,19 +90,21 @@ export function defineScenarios(featureName: string, scenarios: Scenario[]): voi
             app,
             server,
             scenarioOutput,
-            colorScheme,
             viewport,
         }) => {
             await playScenario(scenario, { page, app, server });
 
-            if (scenarioOutput === 'screenshot') {
-                const fileName = `${scenario.name}.${colorScheme}.${viewport?.width}.png`;
-                await page.screenshot({
-                    path: path.join(SCREENSHOT_DIRECTORY, featureName, fileName),
-                    animations: 'disabled',
-                });
-            } else {
-                expect(await listAccessibilityViolations(page)).toEqual([]);
+            for (const colorScheme of ['light', 'dark'] as const) {
+                await setColorScheme(page, colorScheme);
+                if (scenarioOutput === 'screenshot') {
+                    const fileName = `${scenario.name}.${colorScheme}.${viewport?.width}.png`;
+                    await page.screenshot({
+                        path: path.join(SCREENSHOT_DIRECTORY, featureName, fileName),
+                        animations: 'disabled',
+                    });
+                } else {
+                    expect(await listAccessibilityViolations(page), colorScheme).toEqual([]);
+                }
             }
         });
     }
