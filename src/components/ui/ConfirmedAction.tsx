@@ -7,14 +7,18 @@ interface ConfirmedActionProps {
     title: string;
     message: string;
     confirmLabel: string;
+    isDestructive?: boolean;
+    formatError?: (error: unknown) => string | undefined;
     /** A rejection keeps the dialog open, with the error. */
-    onConfirm: () => Promise<void> | void;
+    onConfirm: () => Promise<unknown> | void;
     /** Renders the control that opens the dialog. */
     children: (openDialog: () => void) => ReactNode;
 }
 
-/** A destructive action that asks first. */
+/** An action that runs only after the user confirms it in a dialog. */
 export function ConfirmedAction({
+    isDestructive = true,
+    formatError = getErrorMessage,
     onConfirm,
     children,
     ...dialogProps
@@ -35,10 +39,10 @@ export function ConfirmedAction({
             {children(openDialog)}
             <ConfirmDialog
                 {...dialogProps}
-                isDestructive
+                isDestructive={isDestructive}
                 isVisible={isDialogVisible}
                 isLoading={action.isPending}
-                errorMessage={action.error ? getErrorMessage(action.error) : undefined}
+                errorMessage={action.error ? formatError(action.error) : undefined}
                 onConfirm={() => action.mutate()}
                 onCancel={() => setIsDialogVisible(false)}
             />

@@ -1,8 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { ConfirmedAction } from '@/components/ui/ConfirmedAction';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useResendInvite, useRevokeInvite } from '@/hooks/mutations/useInviteMutations';
@@ -21,18 +21,12 @@ export function InviteCard({ invite }: InviteCardProps): ReactElement {
     const now = useNow();
     const resend = useResendInvite(invite.id);
     const revoke = useRevokeInvite(invite.id);
-    const [isRevoking, setIsRevoking] = useState(false);
     const isPending = invite.status === 'pending';
     const resendButton = {
         label: isPending ? 'Resend' : 'Send a new invite',
         isLoading: resend.isPending,
         onPress: () => resend.mutate(),
     };
-
-    function closeDialog(): void {
-        setIsRevoking(false);
-        revoke.reset();
-    }
 
     return (
         <Card>
@@ -45,14 +39,24 @@ export function InviteCard({ invite }: InviteCardProps): ReactElement {
                     : 'A new invite emails them a link, which you can also share.'}
             </Text>
             <MutationError mutation={resend} />
-            {isPending ? (
-                <ButtonPair
-                    primary={resendButton}
-                    secondary={{ label: 'Revoke', onPress: () => setIsRevoking(true) }}
-                />
-            ) : (
-                <Button {...resendButton} size="compact" />
-            )}
+            <ConfirmedAction
+                title="Revoke this invite?"
+                message="Their link stops working. You can send a new invite later."
+                confirmLabel="Revoke invite"
+                formatError={getAdminErrorMessage}
+                onConfirm={() => revoke.mutateAsync()}
+            >
+                {(openDialog) =>
+                    isPending ? (
+                        <ButtonPair
+                            primary={resendButton}
+                            secondary={{ label: 'Revoke', onPress: openDialog }}
+                        />
+                    ) : (
+                        <Button {...resendButton} size="compact" />
+                    )
+                }
+            </ConfirmedAction>
             {resend.data && (
                 <Sheet isVisible title="New invite sent" onClose={resend.reset}>
                     <Text color="secondary">
@@ -61,17 +65,6 @@ export function InviteCard({ invite }: InviteCardProps): ReactElement {
                     <InviteLinkActions invite={resend.data} />
                 </Sheet>
             )}
-            <ConfirmDialog
-                isVisible={isRevoking}
-                title="Revoke this invite?"
-                message="Their link stops working. You can send a new invite later."
-                confirmLabel="Revoke invite"
-                isDestructive
-                isLoading={revoke.isPending}
-                errorMessage={getAdminErrorMessage(revoke.error)}
-                onConfirm={() => revoke.mutate(undefined, { onSuccess: closeDialog })}
-                onCancel={closeDialog}
-            />
         </Card>
     );
 }

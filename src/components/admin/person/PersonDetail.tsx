@@ -13,7 +13,7 @@ import { spacing } from '@/theme';
 import { PersonPills } from '../people/PersonPills';
 import { AssignmentSection } from './AssignmentSection';
 import { InviteCard } from './InviteCard';
-import { SignOutRow } from './SignOutRow';
+import { SignOutEverywhereRow } from './SignOutEverywhereRow';
 import { StatusRow } from './StatusRow';
 
 interface PersonDetailProps {
@@ -57,7 +57,7 @@ export function PersonDetail({ person }: PersonDetailProps): ReactElement {
                 <>
                     <SectionCaption title="Account" />
                     <RowGroup>
-                        {person.status === 'active' && <SignOutRow person={person} />}
+                        {person.status === 'active' && <SignOutEverywhereRow person={person} />}
                         <StatusRow person={person} />
                         <PersonDeletionRows userId={person.id} isDeactivated={isDeactivated} />
                     </RowGroup>
