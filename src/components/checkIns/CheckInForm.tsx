@@ -2,10 +2,9 @@ import { FormikProvider } from 'formik';
 import type { ReactElement } from 'react';
 import { FormFrame } from '@/components/layout/FormFrame';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { DraftSubmitButton } from '@/components/ui/DraftSubmitButton';
 import { Footnote } from '@/components/ui/Footnote';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { InlineError } from '@/components/ui/InlineError';
 import { Text } from '@/components/ui/Text';
 import { useSaveCheckIn } from '@/hooks/mutations/useSaveCheckIn';
 import type { CheckInItem } from '@/hooks/queries/useCheckIns';
@@ -18,7 +17,6 @@ import {
 } from '@/utils/checkInForm';
 import { CHECK_IN_TITLES, findCheckIn, getPeriodKey, type CheckInKind } from '@/utils/checkIns';
 import { formatWeekdayDate } from '@/utils/dateFormat';
-import { getErrorMessage } from '@/utils/errorMessages';
 import { TEXT_LIMITS } from '@/utils/limits';
 import { CravingField } from './CravingField';
 import { MoodField } from './MoodField';
@@ -69,17 +67,7 @@ export function CheckInForm({ kind, checkIns, onSaved }: CheckInFormProps): Reac
                                 Not saved yet. Check your answers above.
                             </Text>
                         )}
-                        {form.submitError !== null && (
-                            <InlineError
-                                message={getErrorMessage(form.submitError)}
-                                onRetry={form.handleSubmit}
-                            />
-                        )}
-                        <Button
-                            label="Save check-in"
-                            isLoading={form.isSubmitting}
-                            onPress={form.handleSubmit}
-                        />
+                        <DraftSubmitButton label="Save check-in" form={form} />
                     </>
                 }
             >

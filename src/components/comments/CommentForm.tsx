@@ -1,13 +1,11 @@
 import { FormikProvider } from 'formik';
 import { useState, type ReactElement } from 'react';
 import { object } from 'yup';
-import { Button } from '@/components/ui/Button';
+import { DraftSubmitButton } from '@/components/ui/DraftSubmitButton';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { InlineError } from '@/components/ui/InlineError';
 import { useCreateComment } from '@/hooks/mutations/useCreateComment';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useServices } from '@/services/ServicesContext';
-import { getErrorMessage } from '@/utils/errorMessages';
 import { TEXT_LIMITS } from '@/utils/limits';
 import { createRequiredTextSchema } from '@/utils/validation';
 
@@ -35,7 +33,6 @@ export function CommentForm({ memberId, checkInId, onSent }: CommentFormProps): 
             onSent();
         },
     });
-    const submitForm = (): void => void form.submitForm();
 
     return (
         <FormikProvider value={form}>
@@ -47,10 +44,7 @@ export function CommentForm({ memberId, checkInId, onSent }: CommentFormProps): 
                 multiline
                 characterLimit={TEXT_LIMITS.comment}
             />
-            {form.submitError !== null && (
-                <InlineError message={getErrorMessage(form.submitError)} onRetry={submitForm} />
-            )}
-            <Button label="Send comment" isLoading={form.isSubmitting} onPress={submitForm} />
+            <DraftSubmitButton label="Send comment" form={form} />
         </FormikProvider>
     );
 }

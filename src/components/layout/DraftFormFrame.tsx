@@ -1,12 +1,10 @@
 import { FormikProvider, type FormikValues } from 'formik';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { ConfirmedAction } from '@/components/ui/ConfirmedAction';
-import { InlineError } from '@/components/ui/InlineError';
+import { DraftSubmitButton } from '@/components/ui/DraftSubmitButton';
 import { LinkButton } from '@/components/ui/LinkButton';
 import type { DraftForm } from '@/hooks/useDraftForm';
-import { getErrorMessage } from '@/utils/errorMessages';
 import { FormFrame } from './FormFrame';
 
 interface DraftFormFrameProps<TValues extends FormikValues> {
@@ -25,15 +23,7 @@ export function DraftFormFrame<TValues extends FormikValues>({
     action,
     children,
 }: DraftFormFrameProps<TValues>): ReactElement {
-    const submitForm = (): void => void form.submitForm();
-    const footer = (
-        <>
-            {form.submitError !== null && (
-                <InlineError message={getErrorMessage(form.submitError)} onRetry={submitForm} />
-            )}
-            <Button label={submitLabel} isLoading={form.isSubmitting} onPress={submitForm} />
-        </>
-    );
+    const footer = <DraftSubmitButton label={submitLabel} form={form} />;
 
     return (
         <FormikProvider value={form}>

@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FormFrame } from '@/components/layout/FormFrame';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
-import { InlineError } from '@/components/ui/InlineError';
+import { DraftSubmitButton } from '@/components/ui/DraftSubmitButton';
 import { Text } from '@/components/ui/Text';
 import { useSobriety } from '@/hooks/queries/useSobriety';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -13,7 +12,6 @@ import { useToday } from '@/hooks/useToday';
 import { saveSobrietyPeriod } from '@/outbox/operations/sobriety';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme';
-import { getErrorMessage } from '@/utils/errorMessages';
 import { countDaysBetween } from '@/utils/localDates';
 import { getStartDateError, getTargetIndex, type SobrietyFormMode } from '@/utils/sobriety';
 import { SoberDayCard } from './SoberDayCard';
@@ -83,21 +81,7 @@ export function SobrietyForm({ mode, onSaved }: SobrietyFormProps): ReactElement
         <FormFrame
             title={wording.title}
             dismissal="close"
-            footer={
-                <>
-                    {form.submitError !== null && (
-                        <InlineError
-                            message={getErrorMessage(form.submitError)}
-                            onRetry={form.handleSubmit}
-                        />
-                    )}
-                    <Button
-                        label={wording.submitLabel}
-                        isLoading={form.isSubmitting}
-                        onPress={form.handleSubmit}
-                    />
-                </>
-            }
+            footer={<DraftSubmitButton label={wording.submitLabel} form={form} />}
         >
             <View style={styles.introduction}>
                 <Text variant="title" role="heading">
