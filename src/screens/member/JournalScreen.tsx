@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { GratitudeList } from '@/components/journal/GratitudeList';
 import { JournalEntryList } from '@/components/journal/JournalEntryList';
 import { TabFrame } from '@/components/layout/TabFrame';
-import { SegmentedPills } from '@/components/ui/SegmentedPills';
+import { TabSegments } from '@/components/layout/TabSegments';
 import type { TabScreenProps } from '@/navigation/types';
-import { spacing } from '@/theme';
 
 const SEGMENTS = [
     { value: 'entries', label: 'Entries' },
@@ -16,23 +14,13 @@ export function JournalScreen({ navigation, route }: TabScreenProps<'Journal'>):
     const segment = route.params?.segment ?? 'entries';
     return (
         <TabFrame title="Journal">
-            <View style={styles.segments}>
-                <SegmentedPills
-                    label="Journal sections"
-                    options={SEGMENTS}
-                    value={segment}
-                    onChange={(value) => navigation.setParams({ segment: value })}
-                />
-            </View>
+            <TabSegments
+                label="Journal sections"
+                options={SEGMENTS}
+                value={segment}
+                onChange={(value) => navigation.setParams({ segment: value })}
+            />
             {segment === 'entries' ? <JournalEntryList /> : <GratitudeList />}
         </TabFrame>
     );
 }
-
-const styles = StyleSheet.create({
-    segments: {
-        paddingHorizontal: spacing.gutter,
-        paddingTop: spacing.xs,
-        paddingBottom: spacing.sm,
-    },
-});
