@@ -1,3 +1,5 @@
+import { getFirstName } from './names';
+
 function getDayPeriod(hour: number): string {
     if (hour >= 5 && hour < 12) {
         return 'morning';
@@ -7,6 +9,6 @@ function getDayPeriod(hour: number): string {
 
 /** "Good evening, Jordan", by the hour of `now` in the phone's zone. */
 export function formatGreeting(displayName: string, now: number): string {
-    const [firstName] = displayName.trim().split(/\s+/);
+    const firstName = getFirstName(displayName);
     return `Good ${getDayPeriod(new Date(now).getHours())}, ${firstName}`;
 }

@@ -1,18 +1,15 @@
 import { formatShortDate, formatTime } from './dateFormat';
 import { countDaysBetween, serializeLocalDate } from './localDates';
+import { ERASED_STAFF_NAME, getFirstName } from './names';
 
 const MAXIMUM_EXACT_COUNT = 99;
-
-export function getFirstName(displayName: string): string {
-    return displayName.split(/\s+/)[0] ?? displayName;
-}
 
 /** A null `senderName` is that of an erased account. */
 export function getSenderLabel(senderName: string | null, isOwn: boolean): string {
     if (isOwn) {
         return 'You';
     }
-    return senderName === null ? 'Former staff member' : getFirstName(senderName);
+    return senderName === null ? ERASED_STAFF_NAME : getFirstName(senderName);
 }
 
 /** The server stops counting at 100. */

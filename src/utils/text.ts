@@ -1,3 +1,6 @@
+/** Shown in place of a number that is unknown or not loaded. */
+export const MISSING_VALUE = '–';
+
 /** Counts as the server does: an emoji outside the BMP is 1, where `text.length` gives 2. */
 export function countCodePoints(text: string): number {
     return Array.from(text).length;

@@ -19,6 +19,7 @@ import {
     type CheckInDay,
 } from '@/utils/checkInTrend';
 import { parseLocalDate } from '@/utils/localDates';
+import { MISSING_VALUE } from '@/utils/text';
 import { TrendTooltip } from './TrendTooltip';
 
 interface TrendChartProps {
@@ -32,7 +33,6 @@ interface TrendChartProps {
 const WEEK_DAY_COUNT = 7;
 const RANGE_OPTIONS = [WEEK_DAY_COUNT, 30, 90].map((value) => ({ value, label: `${value} days` }));
 const DATE_TICK_COUNT = 4;
-const MISSING_VALUE = '–';
 
 function createSeries(days: CheckInDay[]): ChartSeries[] {
     return [

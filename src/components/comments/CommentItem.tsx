@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
 import { spacing } from '@/theme';
 import { formatDateTime } from '@/utils/dateFormat';
+import { ERASED_STAFF_NAME } from '@/utils/names';
 
 interface CommentItemProps {
     comment: Schemas['CheckInComment'];
@@ -26,7 +27,7 @@ export function CommentItem({ comment }: CommentItemProps): ReactElement {
             <View style={styles.content}>
                 <View style={styles.byline}>
                     <Text variant="secondaryStrong" style={styles.author}>
-                        {comment.authorName ?? 'Former staff member'}
+                        {comment.authorName ?? ERASED_STAFF_NAME}
                     </Text>
                     <Text variant="caption">{formatDateTime(comment.createdAt, now)}</Text>
                 </View>

@@ -3,6 +3,7 @@ import type { Schemas } from '@/api/types';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { formatDateTime } from '@/utils/dateFormat';
+import { ERASED_STAFF_NAME } from '@/utils/names';
 
 type AccessRecord = Schemas['AccessRecord'];
 
@@ -24,7 +25,7 @@ export function AccessRecordRow({ record, now }: AccessRecordRowProps): ReactEle
     return (
         <Row
             icon={icon}
-            title={`${record.readerName ?? 'Former staff member'} viewed your ${label}`}
+            title={`${record.readerName ?? ERASED_STAFF_NAME} viewed your ${label}`}
             subtitle={formatDateTime(record.createdAt, now)}
         />
     );

@@ -3,6 +3,7 @@ import { Footnote } from '@/components/ui/Footnote';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { ERASED_STAFF_NAME } from '@/utils/names';
 import { ExportRow } from './ExportRow';
 
 /** What a deletion removes for the signed-in user's role, and the export. */
@@ -17,7 +18,7 @@ export function DeletionSummary(): ReactElement {
                     subtitle={
                         role === 'member'
                             ? 'Your account, check-ins, sober days, goals, journal, gratitude list, plan, places and messages.'
-                            : 'Your account, name and email. Your comments and messages stay with your members, from “Former staff member”.'
+                            : `Your account, name and email. Your comments and messages stay with your members, from “${ERASED_STAFF_NAME}”.`
                     }
                 />
                 <ExportRow subtitle="Keep a copy before it’s gone" />

@@ -13,6 +13,7 @@ import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
 import { createThemedStyles, iconSizes, radii, spacing, useIsCompactLayout } from '@/theme';
 import { formatDateTime } from '@/utils/dateFormat';
+import { MISSING_VALUE } from '@/utils/text';
 import { formatDaysSober, getDaysSober, hasCheckedInOn } from './memberStatus';
 
 interface RosterRowProps {
@@ -71,7 +72,7 @@ export const RosterRow = memo(function RosterRow({ member }: RosterRowProps): Re
             {!isStacked && (
                 <View style={styles.days}>
                     <Text variant="heading" color={daysSober === null ? 'tertiary' : 'primary'}>
-                        {daysSober?.toLocaleString('en-US') ?? '–'}
+                        {daysSober?.toLocaleString('en-US') ?? MISSING_VALUE}
                     </Text>
                     <Text variant="caption">{daysSober === 1 ? 'day' : 'days'}</Text>
                 </View>

@@ -3,13 +3,12 @@ import type { Schemas } from '@/api/types';
 import { Card } from '@/components/ui/Card';
 import { StatRow } from '@/components/ui/StatRow';
 import { useToday } from '@/hooks/useToday';
+import { MISSING_VALUE } from '@/utils/text';
 
 interface RosterTotalsProps {
     /** Undefined until the roster has loaded. */
     totals: Schemas['RosterTotals'] | undefined;
 }
-
-const UNKNOWN_VALUE = '–';
 
 export function RosterTotals({ totals }: RosterTotalsProps): ReactElement {
     const today = useToday();
@@ -22,11 +21,11 @@ export function RosterTotals({ totals }: RosterTotalsProps): ReactElement {
                         label: 'Checked in today',
                         value: isCurrent
                             ? `${totals.checkedInCount} of ${totals.memberCount}`
-                            : UNKNOWN_VALUE,
+                            : MISSING_VALUE,
                     },
                     {
                         label: totals?.needsSupportCount === 1 ? 'Needs support' : 'Need support',
-                        value: totals ? `${totals.needsSupportCount}` : UNKNOWN_VALUE,
+                        value: totals ? `${totals.needsSupportCount}` : MISSING_VALUE,
                         color: totals?.needsSupportCount ? 'error' : 'primary',
                     },
                 ]}

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useMember } from '@/hooks/queries/useMember';
 import type { StackScreenProps } from '@/navigation/types';
 import { spacing } from '@/theme';
-import { getFirstName } from '@/utils/messageText';
+import { getFirstName } from '@/utils/names';
 
 export function ConversationScreen({
     navigation,

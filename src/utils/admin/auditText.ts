@@ -1,12 +1,11 @@
 import type { Schemas } from '@/api/types';
+import { ERASED_STAFF_NAME } from '../names';
 import { ROLE_LABELS } from '../roles';
 import { formatCount } from '../text';
 import { getTimezoneCity, WEEKDAY_NAMES } from './settings';
 
 type AuditEntry = Schemas['AuditEntry'];
 type Details = AuditEntry['details'];
-
-const ERASED_STAFF_NAME = 'Former staff member';
 
 const RESOURCE_NAMES: Record<NonNullable<Details['resource']>, string> = {
     check_ins: 'check-ins',

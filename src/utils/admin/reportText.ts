@@ -1,6 +1,5 @@
-import { formatCount } from '../text';
+import { formatCount, MISSING_VALUE } from '../text';
 
-const MISSING_VALUE = '–';
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
 

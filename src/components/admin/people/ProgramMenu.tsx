@@ -12,13 +12,14 @@ import { Text } from '@/components/ui/Text';
 import { useDeletionRequestCount } from '@/hooks/queries/useDeletionRequestCount';
 import { useOrganizationSummary } from '@/hooks/queries/usePeople';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { MISSING_VALUE } from '@/utils/text';
 
 export function ProgramMenu(): ReactElement {
     const navigation = useNavigation();
     const { organization } = useCurrentUser();
     const summary = useOrganizationSummary();
     const deletionRequestCount = useDeletionRequestCount();
-    const formatStat = (count?: number): string => count?.toLocaleString('en-US') ?? '–';
+    const formatStat = (count?: number): string => count?.toLocaleString('en-US') ?? MISSING_VALUE;
 
     return (
         <ScrollContent onRefresh={summary.refetch}>

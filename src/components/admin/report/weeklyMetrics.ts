@@ -1,9 +1,9 @@
 import type { Schemas } from '@/api/types';
 import { formatAverage, formatRate } from '@/utils/admin/reportText';
+import { MAXIMUM_SLEEP_HOURS } from '@/utils/checkIns';
 import type { WeeklyMetric } from './WeeklyChartCard';
 
 const USUAL_MAXIMUM_SLEEP_HOURS = 12;
-const MAXIMUM_SLEEP_HOURS = 24;
 
 export const CHECK_IN_RATE_METRIC: WeeklyMetric = {
     name: 'Check-in rate',
