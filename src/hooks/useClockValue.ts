@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useServices } from '@/services/ServicesContext';
-import { MINUTE_MS } from '@/utils/organizationTime';
+import { MINUTE_MS } from '@/utils/timeUnits';
 import { useServerClock } from './useServerClock';
 
 /**

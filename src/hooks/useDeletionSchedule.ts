@@ -1,6 +1,7 @@
 import type { Schemas } from '@/api/types';
 import { formatLongDate } from '@/utils/dateFormat';
-import { getLocalDate, MINUTE_MS } from '@/utils/organizationTime';
+import { getLocalDate } from '@/utils/organizationTime';
+import { MINUTE_MS } from '@/utils/timeUnits';
 import { useCurrentUser } from './useCurrentUser';
 import { useNow } from './useNow';
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@/utils/organizationTime';
+import { MINUTE_MS } from '@/utils/timeUnits';
 import { useClockValue } from './useClockValue';
 
 /** The server's time in epoch milliseconds, rounded down to the minute. For display only. */

@@ -3,8 +3,8 @@ import type { Organization, Schemas } from '@/api/types';
 import { getMoodLabel } from '@/theme';
 import { formatTime } from './dateFormat';
 import { addLocalDays, getIsoWeekStart, parseLocalDate } from './localDates';
-import { MINUTE_MS } from './organizationTime';
 import { formatCount } from './text';
+import { DAY_MS, DAYS_PER_WEEK } from './timeUnits';
 
 export type CheckIn = Schemas['CheckIn'];
 export type CheckInKind = CheckIn['kind'];
@@ -20,7 +20,7 @@ export const CHECK_IN_TITLES: Record<CheckInKind, string> = {
     weekly: 'Weekly check-in',
 };
 
-const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
+const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 const FIRST_MONDAY_TIME = Date.parse('1970-01-05');
 
 /** Counts ISO weeks without date-fns, because a long history needs a key for every row. */

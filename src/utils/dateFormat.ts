@@ -1,10 +1,9 @@
 import { format } from 'date-fns/format';
 import { countDaysBetween, parseLocalDate, serializeLocalDate } from './localDates';
-import { MINUTE_MS, type Instant } from './organizationTime';
+import type { Instant } from './organizationTime';
 import { formatCount } from './text';
+import { HOURS_PER_DAY, MINUTE_MS, MINUTES_PER_HOUR } from './timeUnits';
 
-const MINUTES_PER_HOUR = 60;
-const HOURS_PER_DAY = 24;
 const MAXIMUM_RELATIVE_DAY_COUNT = 6;
 
 function formatWithOptionalYear(localDate: string, today: string, pattern: string): string {

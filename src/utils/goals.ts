@@ -3,6 +3,7 @@ import type { Schemas } from '@/api/types';
 import { formatShortDate } from './dateFormat';
 import { countDaysBetween, parseLocalDate } from './localDates';
 import { getLocalDate, type UtcOffsets } from './organizationTime';
+import { DAYS_PER_WEEK } from './timeUnits';
 
 export type Goal = Schemas['Goal'];
 
@@ -14,7 +15,6 @@ export const GOAL_STATUS_LABELS: Record<Goal['status'], string> = {
     archived: 'Archived',
 };
 
-const DAYS_PER_WEEK = 7;
 /** Sorts after every date. */
 const NO_DUE_DATE = '9999';
 

@@ -1,5 +1,4 @@
-export const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+import { DAY_MS, MINUTE_MS } from './timeUnits';
 
 /** Epoch milliseconds or an ISO 8601 timestamp. */
 export type Instant = number | string;
@@ -8,7 +7,7 @@ export type Instant = number | string;
 export type UtcOffsets = readonly { startsAt: string; offsetMinutes: number }[];
 
 /** An instant outside the transitions' range takes the nearest known offset. */
-export function getOffsetMinutes(instant: Instant, utcOffsets: UtcOffsets): number {
+function getOffsetMinutes(instant: Instant, utcOffsets: UtcOffsets): number {
     const time = new Date(instant).getTime();
     const startedOffsets = utcOffsets.filter(({ startsAt }) => Date.parse(startsAt) <= time);
     return (startedOffsets.at(-1) ?? utcOffsets[0])?.offsetMinutes ?? 0;

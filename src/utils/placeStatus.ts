@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { MINUTE_MS } from './organizationTime';
+import { MINUTE_MS } from './timeUnits';
 
 /** The server ends a session after this long without a fix. */
 const STALE_TIMEOUT_MS = 30 * MINUTE_MS;

@@ -1,13 +1,13 @@
 import type { SyncState } from '@/outbox/types';
 import { HIGH_CRAVING_THRESHOLD, type CheckIn } from './checkIns';
-import { MINUTE_MS } from './organizationTime';
+import { HOUR_MS } from './timeUnits';
 
 type Candidate = Pick<CheckIn, 'localDate' | 'mood' | 'craving' | 'updatedAt'> & {
     syncState: SyncState;
 };
 
 /** Keeps the support card through the night after a check-in that was saved just before midnight. */
-const MINIMUM_SUPPORT_DURATION_MS = 6 * 60 * MINUTE_MS;
+const MINIMUM_SUPPORT_DURATION_MS = 6 * HOUR_MS;
 
 /**
  * The check-in that the support card describes, if any. An unsent one takes precedence, so that the

@@ -8,7 +8,8 @@ import { useNow } from '@/hooks/useNow';
 import { spacing } from '@/theme';
 import type { CheckIn } from '@/utils/checkIns';
 import { formatDateTime } from '@/utils/dateFormat';
-import { getLocalDate, MINUTE_MS, type UtcOffsets } from '@/utils/organizationTime';
+import { getLocalDate, type UtcOffsets } from '@/utils/organizationTime';
+import { MINUTE_MS } from '@/utils/timeUnits';
 
 interface MemberCheckInDetailsProps {
     checkIn: CheckIn;

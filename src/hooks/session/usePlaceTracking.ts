@@ -3,7 +3,7 @@ import { unwrapResponse } from '@/api/client';
 import { queryKeys } from '@/query/queryKeys';
 import { readPosition } from '@/services/readPosition';
 import { useServices } from '@/services/ServicesContext';
-import { MINUTE_MS } from '@/utils/organizationTime';
+import { MINUTE_MS } from '@/utils/timeUnits';
 import { useOwnPlace } from '../queries/useOwnPlace';
 import { useIsForeground } from '../useIsForeground';
 import { useIsOnline } from '../useIsOnline';

@@ -1,4 +1,5 @@
 import { addLocalDays, getIsoWeekStart } from '../localDates';
+import { DAYS_PER_WEEK } from '../timeUnits';
 
 /** Both dates are `YYYY-MM-DD`, and included. */
 export interface ReportRange {
@@ -6,7 +7,6 @@ export interface ReportRange {
     to: string;
 }
 
-const DAYS_PER_WEEK = 7;
 /** The server refuses a longer range. */
 const MAXIMUM_DAY_COUNT = 366;
 

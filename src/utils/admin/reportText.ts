@@ -1,7 +1,5 @@
 import { formatCount, MISSING_VALUE } from '../text';
-
-const MINUTES_PER_HOUR = 60;
-const HOURS_PER_DAY = 24;
+import { HOURS_PER_DAY, MINUTES_PER_HOUR } from '../timeUnits';
 
 /** "86%" for 0.857. */
 export function formatRate(rate: number | null): string {

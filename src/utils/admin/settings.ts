@@ -1,9 +1,9 @@
 import { string } from 'yup';
 import type { Schemas } from '@/api/types';
 import { TEXT_LIMITS } from '../limits';
+import { MINUTES_PER_HOUR } from '../timeUnits';
 import { createRequiredTextSchema } from '../validation';
 
-const MINUTES_PER_HOUR = 60;
 const MAXIMUM_PHONE_LENGTH = 32;
 const PHONE_MESSAGE = 'Use digits, such as 988 or +1 555 010 0199.';
 const COMMON_TIMEZONES = [
