@@ -204,11 +204,12 @@ BEGIN
 END $$;
 REVOKE EXECUTE ON FUNCTION authenticate_session FROM handrail_app;
 
--- The restricted role has no access to the job queue's schema.
-CREATE FUNCTION enqueue_job(job_name text, payload json) RETURNS void
+-- The restricted role has no access to the job queue's schema. A higher job_priority runs later.
+CREATE FUNCTION enqueue_job(job_name text, payload json, job_priority integer DEFAULT 0)
+RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-    PERFORM graphile_worker.add_job(job_name, payload);
+    PERFORM graphile_worker.add_job(job_name, payload, priority => job_priority);
 END $$;
 
 -- The member's active coach and house managers or, when there are none, the administrators.

@@ -10,7 +10,7 @@ CREATE TABLE notifications (
     kind notification_kind NOT NULL,
     -- NULL for a staff member's one missed-check-in notification about all of their members.
     member_id uuid,
-    -- The check-in, goal or alert that a tap opens.
+    -- The check-in, goal or alert that a tap opens, or a conversation's newest unread message.
     subject_id uuid,
     -- The staff member who caused it. NULL for a member's own action, a job or an erased account.
     actor_id uuid,
@@ -24,8 +24,8 @@ CREATE INDEX ON notifications (user_id, created_at DESC, id DESC);
 CREATE INDEX ON notifications (user_id) WHERE read_at IS NULL;
 CREATE INDEX ON notifications (member_id);
 CREATE INDEX ON notifications (actor_id) WHERE actor_id IS NOT NULL;
-CREATE UNIQUE INDEX notifications_unread_message_key ON notifications (user_id, member_id)
-    WHERE kind = 'message' AND read_at IS NULL;
+CREATE UNIQUE INDEX notifications_conversation_key ON notifications (user_id, member_id)
+    WHERE kind = 'message';
 
 -- A user without a row has the column defaults.
 CREATE TABLE notification_prefs (
@@ -81,14 +81,15 @@ BEGIN
         SET session_id = excluded.session_id, user_id = excluded.user_id, platform = excluded.platform;
 END $$;
 
--- Adds a notification, and a push job, for each active user in recipient_ids except the caller.
--- A conversation has one unread notification a user, which each new message renews.
+-- Adds a notification, and a push job, for each active user in recipient_ids except
+-- acting_user_id. A user has one notification a conversation, which each new message renews.
 CREATE FUNCTION create_notifications(
     recipient_ids uuid[],
     notification_kind notification_kind,
     target_member_id uuid,
     target_subject_id uuid,
-    creation_time timestamptz
+    creation_time timestamptz,
+    acting_user_id uuid DEFAULT get_caller_id()
 ) RETURNS void LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
     notification_id uuid;
@@ -96,20 +97,23 @@ BEGIN
     FOR notification_id IN
         INSERT INTO notifications (org_id, user_id, kind, member_id, subject_id, actor_id, created_at)
         SELECT org_id, id, notification_kind, target_member_id, target_subject_id,
-            nullif(get_caller_id(), target_member_id), creation_time
+            nullif(acting_user_id, target_member_id), creation_time
         FROM users
-        WHERE id = ANY (recipient_ids) AND status = 'active' AND id IS DISTINCT FROM get_caller_id()
+        WHERE id = ANY (recipient_ids) AND status = 'active' AND id IS DISTINCT FROM acting_user_id
         -- Concurrent calls lock the rows that they renew in the same order.
         ORDER BY id
-        ON CONFLICT (user_id, member_id) WHERE kind = 'message' AND read_at IS NULL
-            DO UPDATE SET created_at = excluded.created_at, actor_id = excluded.actor_id
+        ON CONFLICT (user_id, member_id) WHERE kind = 'message' DO UPDATE
+            SET subject_id = excluded.subject_id,
+                actor_id = excluded.actor_id,
+                created_at = excluded.created_at,
+                read_at = NULL
         RETURNING id
     LOOP
-        -- A higher priority runs later, so that midnight's batch delays no support alert.
-        PERFORM graphile_worker.add_job(
+        -- Midnight's batch runs later, so that it delays no support alert.
+        PERFORM enqueue_job(
             'send_push',
             json_build_object('notificationId', notification_id),
-            priority => CASE notification_kind WHEN 'missed_checkin' THEN 1 ELSE 0 END
+            job_priority => CASE notification_kind WHEN 'missed_checkin' THEN 1 ELSE 0 END
         );
     END LOOP;
 END $$;

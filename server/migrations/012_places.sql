@@ -1,4 +1,4 @@
-CREATE TYPE place_end_reason AS ENUM ('member', 'stale', 'disabled', 'deactivated');
+CREATE TYPE place_end_reason AS ENUM ('member', 'stale', 'disabled', 'deactivated', 'signed_out');
 
 CREATE TABLE place_sessions (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -32,33 +32,50 @@ CREATE POLICY insert_own ON place_sessions FOR INSERT
 CREATE POLICY update_own ON place_sessions FOR UPDATE USING (member_id = (SELECT get_caller_id()));
 
 -- Returns whether the caller may start a place session. The row locks make a concurrent change of
--- either value wait, so that its trigger below sees the new session.
-CREATE FUNCTION lock_place_checkin_permission() RETURNS boolean
+-- any of the three conditions wait, so that its trigger below sees the new session.
+CREATE FUNCTION lock_place_checkin_permission(caller_session_id uuid) RETURNS boolean
 LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
     SELECT (SELECT place_checkin_enabled FROM organizations WHERE id = get_caller_org_id() FOR SHARE)
         AND (SELECT status = 'active' FROM users WHERE id = get_caller_id() FOR SHARE)
+        AND EXISTS (
+            SELECT FROM sessions WHERE id = caller_session_id AND user_id = get_caller_id()
+            FOR KEY SHARE
+        )
 $$;
 
--- A trigger has no access to the application's clock, so these sessions end at their last fix.
-CREATE FUNCTION end_organization_place_sessions() RETURNS trigger
+-- Ends the open place sessions that depend on the changed row. A trigger has no access to the
+-- application's clock, so they end at their last fix.
+CREATE FUNCTION end_place_sessions() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+    reason place_end_reason := TG_ARGV[0];
+    place_session_ids uuid[];
 BEGIN
+    CASE reason
+    WHEN 'disabled' THEN
+        place_session_ids := ARRAY(
+            SELECT id FROM place_sessions WHERE org_id = OLD.id AND ended_at IS NULL
+        );
+    WHEN 'deactivated' THEN
+        place_session_ids := ARRAY(
+            SELECT id FROM place_sessions WHERE member_id = OLD.id AND ended_at IS NULL
+        );
+    WHEN 'signed_out' THEN
+        place_session_ids := ARRAY(
+            SELECT id FROM place_sessions
+            WHERE member_id = OLD.user_id AND device_session_id = OLD.id AND ended_at IS NULL
+        );
+    END CASE;
     UPDATE place_sessions
-    SET ended_at = last_fix_at, end_reason = 'disabled', lat = NULL, lng = NULL, accuracy_m = NULL
-    WHERE org_id = NEW.id AND ended_at IS NULL;
+    SET ended_at = last_fix_at, end_reason = reason, lat = NULL, lng = NULL, accuracy_m = NULL
+    WHERE id = ANY (place_session_ids) AND ended_at IS NULL;
     RETURN NULL;
 END $$;
 CREATE TRIGGER end_place_sessions AFTER UPDATE OF place_checkin_enabled ON organizations
     FOR EACH ROW WHEN (OLD.place_checkin_enabled AND NOT NEW.place_checkin_enabled)
-    EXECUTE FUNCTION end_organization_place_sessions();
-
-CREATE FUNCTION end_member_place_session() RETURNS trigger
-LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-BEGIN
-    UPDATE place_sessions
-    SET ended_at = last_fix_at, end_reason = 'deactivated', lat = NULL, lng = NULL, accuracy_m = NULL
-    WHERE member_id = NEW.id AND ended_at IS NULL;
-    RETURN NULL;
-END $$;
-CREATE TRIGGER end_place_session AFTER UPDATE OF status ON users
-    FOR EACH ROW WHEN (NEW.status = 'deactivated') EXECUTE FUNCTION end_member_place_session();
+    EXECUTE FUNCTION end_place_sessions('disabled');
+CREATE TRIGGER end_place_sessions AFTER UPDATE OF status ON users
+    FOR EACH ROW WHEN (NEW.status = 'deactivated')
+    EXECUTE FUNCTION end_place_sessions('deactivated');
+CREATE TRIGGER end_place_sessions AFTER DELETE ON sessions
+    FOR EACH ROW EXECUTE FUNCTION end_place_sessions('signed_out');

@@ -1,8 +1,8 @@
 import { destination as createDestination, pino, type DestinationStream, type Logger } from 'pino';
 
 /**
- * Keeps an error's class, code and stack frames. Its message and detail are dropped, because
- * PostgreSQL, SMTP servers and JSON.parse all quote users' data in them.
+ * Keeps an error's class, code, stack frames and cause. Its message and detail are dropped,
+ * because PostgreSQL, SMTP servers and JSON.parse all quote users' data in them.
  */
 function serializeError(error: unknown): Record<string, unknown> {
     if (!(error instanceof Error)) {
@@ -13,7 +13,8 @@ function serializeError(error: unknown): Record<string, unknown> {
         ?.split('\n')
         .slice(error.message.split('\n').length)
         .map((frame) => frame.trim());
-    return { type: error.constructor.name, code, constraint, frames };
+    const cause = error.cause === undefined ? undefined : serializeError(error.cause);
+    return { type: error.constructor.name, code, constraint, frames, cause };
 }
 
 /** The default destination is standard output, written without blocking requests. */

@@ -5,6 +5,7 @@ import { cliConfigSchema, readConfig } from '../config.ts';
 import { closeConnections, openConnections } from '../db/connections.ts';
 import { migrateDatabase } from '../db/migrations.ts';
 import { emailSchema, nameSchema, timezoneSchema } from '../http/fields.ts';
+import { ProblemError } from '../http/problem.ts';
 import { createLogger } from '../logger.ts';
 import { createOrganization } from '../modules/invites/createOrganization.ts';
 import { runEntryPoint, StartupError } from '../startup.ts';
@@ -46,6 +47,10 @@ function rethrowMissingDatabase(error: Error): never {
     throw error;
 }
 
+function rethrowRefusal(error: unknown): never {
+    throw error instanceof ProblemError ? new StartupError(error.message) : error;
+}
+
 await runEntryPoint(async () => {
     const { name, timezone, 'admin-email': adminEmail } = readOptions();
     const config = readConfig(cliConfigSchema);
@@ -55,7 +60,7 @@ await runEntryPoint(async () => {
     const link = await createOrganization(
         { ownerDb: connections.ownerDb, now: systemClock.now(), publicUrl: config.PUBLIC_URL },
         { name, timezone, adminEmail },
-    );
+    ).catch(rethrowRefusal);
     await closeConnections(connections);
     console.log(`Invite link for the first administrator of ${name}:\n${link}`);
 });

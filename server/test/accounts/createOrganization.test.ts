@@ -78,6 +78,12 @@ describe('organization:create', { timeout: 60_000 }, () => {
         });
     });
 
+    it('refuses a zone that Node knows and PostgreSQL does not list', async () => {
+        expect((await runCommand({ timezone: 'SystemV/EST5' })).stderr).toMatch(
+            /^timezone: Expected a time zone that PostgreSQL lists/,
+        );
+    });
+
     it('names an invalid option', async () => {
         expect((await runCommand({ timezone: 'Dublin' })).stderr).toMatch(
             /^--timezone: Expected an IANA/,

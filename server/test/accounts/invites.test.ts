@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createInvites } from '../../src/modules/invites/createInvites.ts';
+import { updatePerson } from '../../src/modules/people/updatePerson.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
 import {
     countStatus,
@@ -101,6 +102,18 @@ describe('POST /invites', () => {
         const member = await createInvite({ email: 'lee@example.org', coachId: coach.userId });
         await createInvite({ role: 'member' });
         expect((await acceptInvite(member)).body.user.coachId).toBeNull();
+    });
+
+    it('unassigns a member who was concurrently assigned to that coach', async () => {
+        const { userId: coachId } = await createInvite({ role: 'coach' });
+        let response;
+        await server.runAs(program.admin, async (context) => {
+            await updatePerson(context, program.member.id, { coachId });
+            response = postInvite({ role: 'member' });
+            await Promise.race([response, server.waitForBlockedConnections()]);
+        });
+        await response;
+        expect((await server.as(program.member).get('/me')).body.user.coachId).toBeNull();
     });
 
     it('leaves one usable link after concurrent invites of one email', async () => {

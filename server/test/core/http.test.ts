@@ -78,6 +78,17 @@ describe('logs', () => {
         expect(JSON.parse(lines[0]).err.type).toBe('RangeError');
         expect(lines[0]).not.toContain('confidential');
     });
+
+    it("keep the code of an error's cause, without its message", () => {
+        const lines = [];
+        const cause = Object.assign(new Error('confidential'), { code: '40P01' });
+        createLogger('info', { write: (line) => lines.push(line) }).error(
+            { err: new Error('Wrapper', { cause }) },
+            'Failed',
+        );
+        expect(JSON.parse(lines[0]).err.cause.code).toBe('40P01');
+        expect(lines[0]).not.toContain('confidential');
+    });
 });
 
 describe('a session transaction', () => {

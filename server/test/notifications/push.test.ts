@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import type { TestProgram } from '../../dev/factories.ts';
 import type { NotificationKind } from '../../src/db/generatedTypes.ts';
 import { startTestServer } from '../support/testServer.ts';
@@ -98,6 +98,20 @@ describe('send_push', () => {
         expect(sentPushes.filter(({ userId }) => userId === coach.id)).toMatchObject([
             { kind: 'support_alert' },
         ]);
+    });
+
+    it('runs before invite mails that were queued earlier', async () => {
+        const program = await server.createProgram();
+        await server
+            .as(program.admin)
+            .post('/invites', { email: 'casey@example.org', role: 'member' });
+        await notifyCoach(program, 'support_alert');
+        const pushCountsAtMail: number[] = [];
+        vi.spyOn(server.mailer, 'send').mockImplementationOnce(async () => {
+            pushCountsAtMail.push(sentPushes.length);
+        });
+        await server.runQueuedJobs();
+        expect(pushCountsAtMail).toEqual([1]);
     });
 
     it('skips a notification that was read before the job ran', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { TestProgram, TestUser } from '../../dev/factories.ts';
+import { createSession } from '../../src/modules/auth/sessions.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
@@ -179,6 +180,47 @@ describe('an open session', () => {
             .where('memberId', '=', program.member.id)
             .execute();
         expect(records).toEqual([{ readerId: program.coach.id, resource: 'place' }]);
+    });
+});
+
+describe('revoking a sign-in session', () => {
+    const SIGNED_OUT = { ...ERASED_COORDINATES, endReason: 'signed_out' };
+
+    async function signInOnOtherDevice() {
+        return {
+            token: await createSession(server.ownerDb, program.member.id, server.clock.now()),
+        };
+    }
+
+    it('ends the place session when the member signs out', async () => {
+        await startSession();
+        await server.as(program.member).post('/auth/logout');
+        expect(await getStoredSession()).toMatchObject(SIGNED_OUT);
+    });
+
+    it('ends it when an administrator signs the member out', async () => {
+        await startSession();
+        await server.as(program.admin).delete(`/users/${program.member.id}/sessions`);
+        expect((await getPlace()).body).toMatchObject({
+            activeSession: null,
+            endedSession: { endReason: 'signed_out' },
+        });
+    });
+
+    it('leaves it open when another device signs out', async () => {
+        await startSession();
+        await server.as(await signInOnOtherDevice()).post('/auth/logout');
+        expect((await getPlace()).body.activeSession).not.toBeNull();
+    });
+
+    it('refuses a start that races with the revocation', async () => {
+        let response;
+        await server.runAs(program.member, async ({ db }) => {
+            await db.deleteFrom('sessions').execute();
+            response = startSession();
+            await server.waitForBlockedConnections();
+        });
+        expect([(await response).status, await getStoredSession()]).toEqual([409, undefined]);
     });
 });
 

@@ -1,4 +1,4 @@
-import { afterAll, beforeEach } from 'vitest';
+import { afterAll, beforeEach, vi } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/databases.ts';
 import { createProgram, createUser } from '../../dev/factories.ts';
 import { FakeClock } from '../../dev/FakeClock.ts';
@@ -14,6 +14,15 @@ import { createApiClient } from './apiClient.ts';
 
 /** Monday, January 11, at 10:00 in America/New_York. */
 export const START_TIME = '2027-01-11T15:00:00.000Z';
+
+const BLOCKED_CONNECTION_TIMEOUT_MS = 10_000;
+
+async function countBlockedConnections({ ownerPool }) {
+    const { rowCount } = await ownerPool.query(
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    );
+    return rowCount;
+}
 
 /**
  * Starts the real server on a new database for one test file. Each test begins at START_TIME with
@@ -70,6 +79,18 @@ export async function startTestServer(dependencyOverrides = {}) {
             runAsSession(dependencies.requestPool, hashToken(user.token), clock.now(), callback),
         createProgram: (values) => createProgram(dependencies, values),
         createUser: (values) => createUser(dependencies, values),
+        updateUser: (user, values) =>
+            dependencies.ownerDb
+                .updateTable('users')
+                .set(values)
+                .where('id', '=', user.id)
+                .execute(),
+        /** Resolves once connectionCount connections to this database are waiting for a lock. */
+        waitForBlockedConnections: (connectionCount = 1) =>
+            vi.waitUntil(
+                async () => (await countBlockedConnections(dependencies)) >= connectionCount,
+                BLOCKED_CONNECTION_TIMEOUT_MS,
+            ),
         runQueuedJobs: () => runQueuedJobs(dependencies),
         runScheduledJob: (jobName) => runScheduledJob(dependencies, jobName),
     };

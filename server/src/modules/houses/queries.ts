@@ -1,7 +1,7 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generatedTypes.ts';
-import { createNotFoundError } from '../../http/problem.ts';
+import { createNotFoundError, createValidationError } from '../../http/problem.ts';
 import type { House } from './schemas.ts';
 
 /** Selects the organization's houses in the API's House shape. */
@@ -25,4 +25,17 @@ export function getHouse(db: Database, houseId: string): Promise<House> {
     return selectHouses(db)
         .where('houses.id', '=', houseId)
         .executeTakeFirstOrThrow(createNotFoundError);
+}
+
+/** Returns the house to which a person is being assigned, or throws a 400 that names houseId. */
+export function requireHouse(db: Database, houseId: string): Promise<{ name: string }> {
+    return db
+        .selectFrom('houses')
+        .select('name')
+        .where('id', '=', houseId)
+        .executeTakeFirstOrThrow(() =>
+            createValidationError([
+                { field: 'houseId', message: 'Expected a house of the organization' },
+            ]),
+        );
 }

@@ -1,57 +1,19 @@
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { idSchema } from '../../http/fields.ts';
-import { createNotFoundError, createValidationError, ProblemError } from '../../http/problem.ts';
+import { createNotFoundError, ProblemError } from '../../http/problem.ts';
 import { ADMIN_ROLES } from '../../http/roles.ts';
 import { defineRoute } from '../../http/route.ts';
 import { recordAuditEvent } from '../audit/auditEvents.ts';
+import { requireHouse } from '../houses/queries.ts';
+import { validateCoachAssignment } from '../people/coachAssignment.ts';
+import { lockAdministration } from '../people/queries.ts';
 import { createInvites } from './createInvites.ts';
 import { INVITED_USER_COLUMNS, issueInvites, type InvitedUser } from './issueInvites.ts';
 import { enqueueInviteMails } from './jobs.ts';
-import { inviteeSchema, inviteSchema, type Invitee } from './schemas.ts';
+import { inviteeSchema, inviteSchema } from './schemas.ts';
 
 const inviteParamsSchema = z.object({ inviteId: idSchema });
-
-/** The locks keep the house from being deleted, and the coach from being deactivated, meanwhile. */
-async function validateAssignment(
-    db: Database,
-    { role, houseId, coachId }: Invitee,
-): Promise<void> {
-    if (houseId) {
-        await db
-            .selectFrom('houses')
-            .select('id')
-            .where('id', '=', houseId)
-            .forKeyShare()
-            .executeTakeFirstOrThrow(() =>
-                createValidationError([
-                    { field: 'houseId', message: 'Expected a house of the organization' },
-                ]),
-            );
-    }
-    if (coachId && role !== 'member') {
-        throw createValidationError([
-            { field: 'coachId', message: 'Expected only for the role member' },
-        ]);
-    }
-    if (coachId) {
-        await db
-            .selectFrom('users')
-            .select('id')
-            .where('id', '=', coachId)
-            .where('role', 'in', ['coach', 'admin'])
-            .where('status', '<>', 'deactivated')
-            .forShare()
-            .executeTakeFirstOrThrow(() =>
-                createValidationError([
-                    {
-                        field: 'coachId',
-                        message: 'Expected a coach or admin who is not deactivated',
-                    },
-                ]),
-            );
-    }
-}
 
 /** Locks the user of inviteId, or throws when that user can no longer accept an invite. */
 async function lockInvitedUser(db: Database, inviteId: string): Promise<InvitedUser> {
@@ -78,12 +40,20 @@ export const createInvite = defineRoute({
     response: inviteSchema,
     status: 201,
     async handler(context) {
-        await validateAssignment(context.db, context.body);
+        const { role, houseId, coachId } = context.body;
+        // The lock keeps the house, the coach and the invitee's own members from changing meanwhile.
+        await lockAdministration(context);
+        if (houseId) {
+            await requireHouse(context.db, houseId);
+        }
+        if (coachId) {
+            await validateCoachAssignment(context.db, role, coachId);
+        }
         const [invite] = await createInvites(context, [context.body]);
         await recordAuditEvent(context, {
             action: 'invite_created',
             targetUserId: invite!.userId,
-            details: { role: context.body.role },
+            details: { role },
         });
         return invite!;
     },

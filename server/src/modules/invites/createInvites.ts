@@ -46,8 +46,9 @@ async function upsertInvitedUsers(
 
 /**
  * Invites people, and enqueues their mails, in a fixed number of statements. The result is in the
- * order of people. The caller has checked each houseId and coachId and that the emails are
- * distinct, and records the audit event. Throws email_taken for an active or deactivated user.
+ * order of people. The caller holds lockAdministration, has checked each houseId and coachId and
+ * that the emails are distinct, and records the audit event.
+ * Throws email_taken for an active or deactivated user.
  */
 export async function createInvites(
     context: SessionContext & { dependencies: Pick<Dependencies, 'publicUrl'> },

@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database.ts';
+import { requireDatabaseTimezone } from '../organization/timezoneOptions.ts';
 import { getDefaultDisplayName } from './createInvites.ts';
 import { INVITED_USER_COLUMNS, issueInvites, type InvitedUser } from './issueInvites.ts';
 import { enqueueInviteMails } from './jobs.ts';
@@ -10,7 +11,7 @@ interface NewOrganization {
 }
 
 /** Finds the administrator that an earlier run invited, provided that no one has joined since. */
-function findUnclaimedAdmin(
+function findInvitedFirstAdmin(
     db: Database,
     { name, timezone, adminEmail }: NewOrganization,
 ): Promise<InvitedUser | undefined> {
@@ -66,8 +67,9 @@ export function createOrganization(
     organization: NewOrganization,
 ): Promise<string> {
     return ownerDb.transaction().execute(async (db) => {
+        await requireDatabaseTimezone(db, organization.timezone);
         const admin =
-            (await findUnclaimedAdmin(db, organization)) ??
+            (await findInvitedFirstAdmin(db, organization)) ??
             (await insertOrganization(db, organization, now));
         const [invite] = await issueInvites({ db, now, publicUrl }, [admin]);
         await enqueueInviteMails(db, [invite!.id]);

@@ -4,6 +4,10 @@ import type { Job } from '../../jobs/job.ts';
 import { createToken } from '../../utils/tokens.ts';
 import { createInviteLink, INVITE_LIFETIME_DAYS } from './issueInvites.ts';
 
+// A higher priority runs later. An import queues up to 2,000 mails, each of which can wait for an
+// SMTP timeout, and a support alert's push must not wait for them.
+const MAIL_PRIORITY = 2;
+
 export const sendInviteMail: Job<{ inviteId: string }> = {
     name: 'send_invite_mail',
     async run({ inviteId }, { ownerDb, mailer, clock, publicUrl }) {
@@ -37,6 +41,6 @@ export const sendInviteMail: Job<{ inviteId: string }> = {
 /** Enqueues one mail job for each of inviteIds, in one statement. */
 export async function enqueueInviteMails(db: Database, inviteIds: string[]): Promise<void> {
     await sql`
-        SELECT enqueue_job(${sendInviteMail.name}, json_build_object('inviteId', id))
+        SELECT enqueue_job(${sendInviteMail.name}, json_build_object('inviteId', id), ${MAIL_PRIORITY})
         FROM unnest(${inviteIds}::uuid[]) AS id`.execute(db);
 }

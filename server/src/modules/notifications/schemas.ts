@@ -17,7 +17,9 @@ export const notificationSchema = z
         memberId: idSchema.nullable(),
         memberName: z.string().nullable(),
         actorName: z.string().nullable().meta({ description: 'The staff member who caused it.' }),
-        subjectId: idSchema.nullable().meta({ description: 'The check-in, goal or alert.' }),
+        subjectId: idSchema
+            .nullable()
+            .meta({ description: 'The check-in, goal, alert or message.' }),
         createdAt: instantSchema,
         readAt: instantSchema.nullable(),
     })

@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
-import { createValidationError } from '../../http/problem.ts';
 import { recordAuditEvent } from '../audit/auditEvents.ts';
 import type { OrganizationChanges, OrganizationSummary } from './schemas.ts';
-import { isDatabaseTimezone } from './timezoneOptions.ts';
+import { requireDatabaseTimezone } from './timezoneOptions.ts';
 
 /** Stores the settings in changes that differ from the current ones, and logs each of them. */
 export async function updateOrganization(
@@ -26,10 +25,8 @@ export async function updateOrganization(
 
     const { timezone = current.timezone } = changes;
     const isTimezoneChanged = timezone !== current.timezone;
-    if (isTimezoneChanged && !(await isDatabaseTimezone(db, timezone))) {
-        throw createValidationError([
-            { field: 'timezone', message: 'Expected a name from GET /timezones' },
-        ]);
+    if (isTimezoneChanged) {
+        await requireDatabaseTimezone(db, timezone);
     }
     const timezoneHistory = {
         previousTimezones: [...new Set([...current.previousTimezones, current.timezone])],

@@ -1,6 +1,7 @@
 import { tzName, tzOffset } from '@date-fns/tz';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import { createValidationError } from '../../http/problem.ts';
 import { isTimezoneName } from '../../utils/timezones.ts';
 import type { TimezoneOption } from './schemas.ts';
 
@@ -26,7 +27,14 @@ export async function listTimezoneOptions(db: Database, now: Date): Promise<Time
 }
 
 /** Jobs compute local dates in SQL, where a zone that only Node knows would fail the statement. */
-export async function isDatabaseTimezone(db: Database, name: string): Promise<boolean> {
+export async function requireDatabaseTimezone(db: Database, name: string): Promise<void> {
     const { rows } = await sql`SELECT 1 FROM pg_timezone_names WHERE name = ${name}`.execute(db);
-    return rows.length > 0;
+    if (rows.length === 0) {
+        throw createValidationError([
+            {
+                field: 'timezone',
+                message: 'Expected a time zone that PostgreSQL lists in pg_timezone_names',
+            },
+        ]);
+    }
 }

@@ -1,11 +1,12 @@
 import type { Database } from '../../db/database.ts';
+import type { UserRole } from '../../db/generatedTypes.ts';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
 import { createValidationError, ProblemError } from '../../http/problem.ts';
 import { recordAuditEvent } from '../audit/auditEvents.ts';
 import { selectCoaches } from './queries.ts';
 
 /** Throws a 400 that names field unless coachId can be assigned as a coach. */
-export async function requireCoach(db: Database, coachId: string, field: string): Promise<void> {
+async function requireCoach(db: Database, coachId: string, field: string): Promise<void> {
     await selectCoaches(db)
         .where('id', '=', coachId)
         .executeTakeFirstOrThrow(() =>
@@ -13,6 +14,20 @@ export async function requireCoach(db: Database, coachId: string, field: string)
                 { field, message: 'Expected a coach or admin who is not deactivated' },
             ]),
         );
+}
+
+/** Throws a 400 unless a person in role can have coachId as their coach. */
+export async function validateCoachAssignment(
+    db: Database,
+    role: UserRole,
+    coachId: string,
+): Promise<void> {
+    if (role !== 'member') {
+        throw createValidationError([
+            { field: 'coachId', message: 'Expected only for the role member' },
+        ]);
+    }
+    await requireCoach(db, coachId, 'coachId');
 }
 
 /**

@@ -2,9 +2,10 @@ import type { Selectable, Updateable } from 'kysely';
 import { isConstraintViolation } from '../../db/errors.ts';
 import type { UserRole, Users } from '../../db/generatedTypes.ts';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
-import { createNotFoundError, createValidationError, ProblemError } from '../../http/problem.ts';
+import { createNotFoundError, ProblemError } from '../../http/problem.ts';
 import { recordAuditEvent } from '../audit/auditEvents.ts';
-import { handOverMembers, requireCoach } from './coachAssignment.ts';
+import { requireHouse } from '../houses/queries.ts';
+import { handOverMembers, validateCoachAssignment } from './coachAssignment.ts';
 import { COACH_ROLES, lockAdministration } from './queries.ts';
 import type { PersonChanges } from './schemas.ts';
 
@@ -47,19 +48,7 @@ async function changeHouse(
     user: UserRow,
     houseId: string | null,
 ): Promise<void> {
-    const house =
-        houseId === null
-            ? null
-            : await context.db
-                  .selectFrom('houses')
-                  .select('name')
-                  .where('id', '=', houseId)
-                  .forKeyShare()
-                  .executeTakeFirstOrThrow(() =>
-                      createValidationError([
-                          { field: 'houseId', message: 'Expected a house of the organization' },
-                      ]),
-                  );
+    const house = houseId === null ? null : await requireHouse(context.db, houseId);
     await updateUserRow(context, user.id, { houseId });
     await recordAuditEvent(context, {
         action: 'house_changed',
@@ -73,13 +62,8 @@ async function changeCoach(
     user: UserRow,
     coachId: string | null,
 ): Promise<void> {
-    if (user.role !== 'member') {
-        throw createValidationError([
-            { field: 'coachId', message: 'Expected only for the role member' },
-        ]);
-    }
     if (coachId !== null) {
-        await requireCoach(context.db, coachId, 'coachId');
+        await validateCoachAssignment(context.db, user.role, coachId);
     }
     await updateUserRow(context, user.id, { coachId });
     await recordAuditEvent(context, {
@@ -137,8 +121,8 @@ export async function updatePerson(
         .forNoKeyUpdate()
         .executeTakeFirstOrThrow(createNotFoundError);
     const { role = user.role, status = user.status, coachId = user.coachId } = changes;
-    const isHouseVacated = user.role === 'house_manager' && role !== 'house_manager';
-    const { houseId = isHouseVacated ? null : user.houseId } = changes;
+    const isManagerRoleRemoved = user.role === 'house_manager' && role !== 'house_manager';
+    const { houseId = isManagerRoleRemoved ? null : user.houseId } = changes;
 
     if (role !== user.role) {
         await changeRole(context, user, role);

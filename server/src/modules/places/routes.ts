@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Database } from '../../db/database.ts';
+import type { SessionContext } from '../../db/sessionTransaction.ts';
 import { memberParamsSchema } from '../../http/fields.ts';
 import { createNotFoundError, ProblemError } from '../../http/problem.ts';
 import { ALL_ROLES, MEMBER_ROLES } from '../../http/roles.ts';
@@ -23,9 +23,11 @@ function createSessionEndedError(): ProblemError {
     return new ProblemError(409, 'place_session_ended', 'The session placeSessionId has ended.');
 }
 
-async function requirePlaceCheckInEnabled(db: Database): Promise<void> {
+async function requirePlaceCheckInEnabled({ db, caller }: SessionContext): Promise<void> {
     const { isAllowed } = await db
-        .selectNoFrom(sql<boolean>`lock_place_checkin_permission()`.as('isAllowed'))
+        .selectNoFrom(
+            sql<boolean>`lock_place_checkin_permission(${caller.sessionId})`.as('isAllowed'),
+        )
         .executeTakeFirstOrThrow();
     if (!isAllowed) {
         throw new ProblemError(
@@ -61,7 +63,7 @@ const startPlaceSession = defineRoute({
     response: placeStatusSchema,
     async handler(context) {
         const { db, caller, now, body, params } = context;
-        await requirePlaceCheckInEnabled(db);
+        await requirePlaceCheckInEnabled(context);
         await endStaleSessions(db, now);
         await db
             .insertInto('placeSessions')

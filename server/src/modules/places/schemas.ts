@@ -35,7 +35,7 @@ const endedPlaceSessionSchema = z
         id: idSchema,
         lastFixAt: instantSchema,
         endedAt: instantSchema,
-        endReason: z.enum(['member', 'stale', 'disabled', 'deactivated']),
+        endReason: z.enum(['member', 'stale', 'disabled', 'deactivated', 'signed_out']),
     })
     .meta({ id: 'EndedPlaceSession' });
 
