@@ -38,5 +38,10 @@ export default defineConfig<BrowserOptions>({
             testMatch: SCENARIO_FILES,
             use: { viewport, deviceScaleFactor: 2, scenarioOutput: 'screenshot' as const },
         })),
+        {
+            name: 'screenshots-large-text',
+            testMatch: SCENARIO_FILES,
+            use: { viewport: SMALL_VIEWPORT, fontScale: 2, scenarioOutput: 'largeTextScreenshot' },
+        },
     ],
 });

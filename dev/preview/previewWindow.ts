@@ -6,6 +6,8 @@ export interface PreviewOptions {
     apiBaseUrl?: string;
     /** Added to the browser's time, so that the device agrees with a test server's clock. */
     clockOffsetMs?: number;
+    /** The phone's text size setting, where 2 is 200%. */
+    fontScale?: number;
     session?: StoredSession;
 }
 

@@ -21,6 +21,7 @@ export class PreviewApp {
     constructor(
         readonly page: Page,
         private readonly server: TestServer,
+        private readonly fontScale?: number,
     ) {
         page.on('pageerror', (error) => this.pageErrors.push(error));
         page.on('request', (request) => this.pendingRequests.add(request));
@@ -33,6 +34,7 @@ export class PreviewApp {
         const options: PreviewOptions = {
             apiBaseUrl: this.server.apiUrl,
             clockOffsetMs: (await this.server.getTime()) - Date.now(),
+            fontScale: this.fontScale,
             session: user && (await this.server.getSession(user)),
         };
         await this.page.addInitScript(({ session, ...otherOptions }) => {

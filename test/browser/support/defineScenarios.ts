@@ -2,10 +2,13 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import type { TestServer } from '../../support/TestServer';
-import { test } from './fixtures';
+import { test, type BrowserOptions } from './fixtures';
+import { listUndersizedTargets } from './listUndersizedTargets';
 import type { PreviewApp } from './PreviewApp';
 
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const MAX_VIEWPORT_HEIGHT = 2400;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Every path except `/me`, without which the app shows no signed-in screen. */
@@ -79,33 +82,66 @@ async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promis
     );
 }
 
+async function saveScreenshot(page: Page, fileName: string): Promise<void> {
+    await page.screenshot({
+        path: path.join(SCREENSHOT_DIRECTORY, `${fileName}.png`),
+        animations: 'disabled',
+    });
+}
+
+/** Lengthens the viewport by the height that scrolling hides, up to MAX_VIEWPORT_HEIGHT. */
+async function expandViewport(page: Page): Promise<void> {
+    const hiddenHeight = await page.evaluate(() =>
+        Math.max(
+            ...[...document.querySelectorAll('div')]
+                .filter((element) => getComputedStyle(element).overflowY === 'auto')
+                .map(({ scrollHeight, clientHeight }) => scrollHeight - clientHeight),
+            0,
+        ),
+    );
+    const { width, height } = page.viewportSize()!;
+    await page.setViewportSize({
+        width,
+        height: Math.min(height + hiddenHeight, MAX_VIEWPORT_HEIGHT),
+    });
+}
+
+type OutputHandler = (context: ScenarioContext, scenarioPath: string) => Promise<void>;
+
+const OUTPUT_HANDLERS: Record<BrowserOptions['scenarioOutput'], OutputHandler> = {
+    async screenshot({ page }, scenarioPath) {
+        for (const colorScheme of COLOR_SCHEMES) {
+            await setColorScheme(page, colorScheme);
+            const { width } = page.viewportSize()!;
+            await saveScreenshot(page, `${scenarioPath}.${colorScheme}.${width}`);
+        }
+    },
+    async largeTextScreenshot({ page, app }, scenarioPath) {
+        await saveScreenshot(page, `${scenarioPath}.large-text`);
+        await expandViewport(page);
+        await app.waitUntilIdle();
+        await saveScreenshot(page, `${scenarioPath}.large-text.full`);
+    },
+    async accessibility({ page }) {
+        for (const colorScheme of COLOR_SCHEMES) {
+            await setColorScheme(page, colorScheme);
+            expect(await listAccessibilityViolations(page), colorScheme).toEqual([]);
+        }
+        expect(await listUndersizedTargets(page)).toEqual([]);
+    },
+};
+
 /**
- * In each theme, a scenario yields a screenshot under `npm run screenshots`, and an axe scan under
+ * A scenario yields screenshots under `npm run screenshots`, and an accessibility scan under
  * `npm test`.
  */
 export function defineScenarios(featureName: string, scenarios: Scenario[]): void {
     for (const scenario of scenarios) {
-        test(`${featureName}/${scenario.name}`, async ({
-            page,
-            app,
-            server,
-            scenarioOutput,
-            viewport,
-        }) => {
-            await playScenario(scenario, { page, app, server });
-
-            for (const colorScheme of ['light', 'dark'] as const) {
-                await setColorScheme(page, colorScheme);
-                if (scenarioOutput === 'screenshot') {
-                    const fileName = `${scenario.name}.${colorScheme}.${viewport?.width}.png`;
-                    await page.screenshot({
-                        path: path.join(SCREENSHOT_DIRECTORY, featureName, fileName),
-                        animations: 'disabled',
-                    });
-                } else {
-                    expect(await listAccessibilityViolations(page), colorScheme).toEqual([]);
-                }
-            }
+        const scenarioPath = `${featureName}/${scenario.name}`;
+        test(scenarioPath, async ({ page, app, server, scenarioOutput }) => {
+            const context = { page, app, server };
+            await playScenario(scenario, context);
+            await OUTPUT_HANDLERS[scenarioOutput](context, scenarioPath);
         });
     }
 }

@@ -5,7 +5,9 @@ import { PreviewApp } from './PreviewApp';
 const SERVER_START_TIMEOUT_MS = 120_000;
 
 export interface BrowserOptions {
-    scenarioOutput: 'screenshot' | 'accessibility';
+    scenarioOutput: 'screenshot' | 'largeTextScreenshot' | 'accessibility';
+    /** The phone's text size setting, where 2 is 200%. */
+    fontScale: number | undefined;
 }
 
 interface TestFixtures {
@@ -18,6 +20,7 @@ interface TestFixtures {
 
 export const test = baseTest.extend<BrowserOptions & TestFixtures, { workerServer: TestServer }>({
     scenarioOutput: ['accessibility', { option: true }],
+    fontScale: [undefined, { option: true }],
     workerServer: [
         // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
         async ({}, use) => {
@@ -32,8 +35,8 @@ export const test = baseTest.extend<BrowserOptions & TestFixtures, { workerServe
         await workerServer.reset({ hasDemoData: true });
         await use(workerServer);
     },
-    app: async ({ page, server }, use) => {
-        const app = new PreviewApp(page, server);
+    app: async ({ page, server, fontScale }, use) => {
+        const app = new PreviewApp(page, server, fontScale);
         await use(app);
         expect(app.pageErrors).toEqual([]);
     },
