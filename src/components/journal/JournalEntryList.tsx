@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     // The 44-point target extends into the gaps around the notice.
     searchButton: {
         marginVertical: -spacing.md,
-        marginLeft: -spacing.md,
+        marginLeft: -spacing.xl,
         marginRight: -spacing.sm,
     },
     searchField: { flex: 1 },
