@@ -158,7 +158,7 @@ describe('signing out', () => {
         await signOut();
         await signIn(otherMember);
         await expectHome();
-        expect(screen.queryByText('Done')).toBeNull();
+        expect(screen.queryByText('Done')).not.toBeOnTheScreen();
     });
 
     it("cancels the user's reminders", async () => {

@@ -33,7 +33,7 @@ it('delivers a check-in saved offline exactly once after the app is killed', asy
     await device.relaunch();
     await screen.findByText('Waiting to sync');
     await device.setOnline(true);
-    await waitFor(() => expect(screen.queryByText('Waiting to sync')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Waiting to sync')).not.toBeOnTheScreen());
     await device.relaunch();
     await screen.findByText('Done');
 

@@ -186,7 +186,7 @@ describe('the weekly check-in', () => {
         await waitFor(() =>
             expect(
                 screen.queryByText('Weekly check-in', { includeHiddenElements: true }),
-            ).toBeNull(),
+            ).not.toBeOnTheScreen(),
         );
     });
 });

@@ -39,7 +39,7 @@ it("keeps the organization's crisis line, but not the program's phone, once sign
     await pressButton('Get help now');
 
     expect(await screen.findByRole('button', { name: 'Call 116 123' })).toBeOnTheScreen();
-    expect(screen.queryByText(/555 0100|Riverside|US number/)).toBeNull();
+    expect(screen.queryByText(/555 0100|Riverside|US number/)).not.toBeOnTheScreen();
 });
 
 it('shows the number to dial when the device cannot call', async () => {

@@ -37,7 +37,7 @@ async function fillInviteForm(): Promise<void> {
 it('Acceptance check 1: a fresh install offers sign-in and no sign-up', async () => {
     await launchApp();
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-    expect(screen.queryByText(/sign up|register|create (an )?account/i)).toBeNull();
+    expect(screen.queryByText(/sign up|register|create (an )?account/i)).not.toBeOnTheScreen();
 });
 
 it('Acceptance check 1: accepting a pasted invite creates an active member', async () => {

@@ -32,7 +32,7 @@ async function resumeAfter(device: TestDevice, durationMs: number): Promise<void
 
 async function expectLocked(): Promise<void> {
     expect(await screen.findByText(/^Locked/)).toBeOnTheScreen();
-    expect(screen.queryByText(/Jordan/)).toBeNull();
+    expect(screen.queryByText(/Jordan/)).not.toBeOnTheScreen();
 }
 
 async function expectUnlocked(): Promise<void> {
@@ -122,7 +122,7 @@ it('offers the crisis line, and nothing private, while locked', async () => {
     await pressButton('Get help now');
     await pressButton(/988/);
     expect(device.services.links.dialedNumbers).toEqual(['988']);
-    expect(screen.queryByText(/Riverside|555-0100/)).toBeNull();
+    expect(screen.queryByText(/Riverside|555-0100/)).not.toBeOnTheScreen();
 });
 
 it('stays on for the same user after a revoked session', async () => {
@@ -143,5 +143,5 @@ it('hides its switch when nothing is enrolled', async () => {
     await device.launch(member);
     await pressButton('Account');
     await screen.findByRole('button', { name: 'Sign out' });
-    expect(screen.queryByRole('switch', LOCK_SWITCH)).toBeNull();
+    expect(screen.queryByRole('switch', LOCK_SWITCH)).not.toBeOnTheScreen();
 });

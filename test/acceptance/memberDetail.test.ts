@@ -47,7 +47,7 @@ it('has no Place tab when the feature is off', async () => {
     await openMemberDetail(coach);
 
     await screen.findByRole('tab', { name: 'Plan' });
-    expect(screen.queryByRole('tab', { name: 'Place' })).toBeNull();
+    expect(screen.queryByRole('tab', { name: 'Place' })).not.toBeOnTheScreen();
 });
 
 it('shows the note, wins and challenges of a weekly check-in', async () => {
@@ -81,7 +81,7 @@ it('replaces the detail once the member has left the scope', async () => {
     await server.request(admin, 'PATCH', `/users/${member.id}`, { coachId: otherCoach.id });
 
     expect(await screen.findByText("This member isn't on your roster.")).toBeOnTheScreen();
-    expect(screen.queryByText('A long day')).toBeNull();
+    expect(screen.queryByText('A long day')).not.toBeOnTheScreen();
 });
 
 it('adds a comment to a check-in', async () => {
@@ -135,7 +135,7 @@ describe('a comment whose response was lost', () => {
 
     async function retryAndListTexts() {
         await pressButton('Retry');
-        await waitFor(() => expect(screen.queryByLabelText('Comment')).toBeNull());
+        await waitFor(() => expect(screen.queryByLabelText('Comment')).not.toBeOnTheScreen());
         const rows = await server.query('SELECT text FROM check_in_comments ORDER BY created_at');
         return rows.map(({ text }) => text);
     }

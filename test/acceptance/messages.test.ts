@@ -246,7 +246,9 @@ describe('a coach', () => {
         const { member } = await launchConversation();
         await assignCoach(member, null);
         await screen.findByText('This conversation isn’t available');
-        expect(screen.queryByText('Are you around?', { includeHiddenElements: true })).toBeNull();
+        expect(
+            screen.queryByText('Are you around?', { includeHiddenElements: true }),
+        ).not.toBeOnTheScreen();
     });
 
     it('retries a refused message', async () => {

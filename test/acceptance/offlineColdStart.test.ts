@@ -128,6 +128,6 @@ describe('after a cold start without a network', () => {
         await openScreen([JOURNAL_TAB, /Cooked for the house/, 'Delete entry', 'Delete']);
 
         await screen.findByText(/^Bad night/);
-        expect(screen.queryByText(/^Cooked for the house/)).toBeNull();
+        expect(screen.queryByText(/^Cooked for the house/)).not.toBeOnTheScreen();
     });
 });

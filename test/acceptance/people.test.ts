@@ -28,7 +28,7 @@ describe('the list', () => {
         await openPeople(program.admin);
         await screen.findByText('Maya Okafor');
         await pressControl('checkbox', 'No coach · 1');
-        await waitFor(() => expect(screen.queryByText('Maya Okafor')).toBeNull());
+        await waitFor(() => expect(screen.queryByText('Maya Okafor')).not.toBeOnTheScreen());
         expect(
             screen.getByRole('button', { name: 'Noah Kim, Member, No coach' }),
         ).toBeOnTheScreen();

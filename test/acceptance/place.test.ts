@@ -189,6 +189,6 @@ describe('tracking', () => {
         await server.request(program.admin, 'PATCH', '/organization', {
             placeCheckinEnabled: false,
         });
-        await waitFor(() => expect(screen.queryByText('At Monday meeting')).toBeNull());
+        await waitFor(() => expect(screen.queryByText('At Monday meeting')).not.toBeOnTheScreen());
     });
 });

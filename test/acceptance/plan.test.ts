@@ -32,7 +32,7 @@ it('offers no editing until the plan has loaded', async () => {
     await pressButton('Recovery plan');
 
     await screen.findByText(/load your plan when you're back online/);
-    expect(screen.queryByRole('button', { name: /^(Add|Edit) triggers/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^(Add|Edit) triggers/ })).not.toBeOnTheScreen();
 });
 
 it("keeps another phone's edit of one section when an offline edit of another syncs", async () => {
@@ -61,5 +61,5 @@ it('shows the plan to the coach, read-only', async () => {
     await pressTab('Plan');
 
     await screen.findByText('Payday');
-    expect(screen.queryByRole('button', { name: /^Edit/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Edit/ })).not.toBeOnTheScreen();
 });

@@ -58,7 +58,7 @@ describe('Who can see my data', () => {
 
         expect(await screen.findByText('Ruth Adler')).toBeOnTheScreen();
         expect(screen.getByText('Your house manager')).toBeOnTheScreen();
-        expect(screen.queryByText('Luis Ortega')).toBeNull();
+        expect(screen.queryByText('Luis Ortega')).not.toBeOnTheScreen();
     });
 
     it("shows a coach's read", async () => {

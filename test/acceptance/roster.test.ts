@@ -12,7 +12,7 @@ async function launchRoster() {
 }
 
 async function expectOnlyMember(expectedName, hiddenName) {
-    await waitFor(() => expect(screen.queryByText(hiddenName)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(hiddenName)).not.toBeOnTheScreen());
     expect(screen.getByText(expectedName)).toBeOnTheScreen();
 }
 

@@ -61,7 +61,7 @@ describe('setting the date', () => {
         fireEvent.press(await findDayCount(200));
 
         await screen.findByText('Milestones');
-        expect(screen.queryByText('Earlier periods')).toBeNull();
+        expect(screen.queryByText('Earlier periods')).not.toBeOnTheScreen();
         await waitForStoredPeriods([['2026-06-25', null]]);
     });
 

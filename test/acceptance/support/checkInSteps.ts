@@ -20,7 +20,9 @@ export async function submitCheckIn(moodLabel: string, craving?: number): Promis
         fireEvent(screen.getByLabelText('Cravings'), 'valueChange', craving);
     }
     await pressButton('Save check-in');
-    await waitFor(() => expect(screen.queryByRole('button', { name: 'Save check-in' })).toBeNull());
+    await waitFor(() =>
+        expect(screen.queryByRole('button', { name: 'Save check-in' })).not.toBeOnTheScreen(),
+    );
 }
 
 /** Waits until the server's check-ins, oldest first, match `expectedRows`. */
