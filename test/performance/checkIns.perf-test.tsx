@@ -10,16 +10,8 @@ const MEMBER_ID = 'member';
 const YESTERDAY = '2027-01-10';
 const FIRST_PAGE_ROW_COUNT = 105;
 
-// A phone's viewport. The default one fits 100 rows, so the two sizes would draw different counts.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
-    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 66 }),
-}));
-
 /** Seven daily check-ins and a weekly one for each week, newest first. */
-function createCheckIn(index) {
+function createCheckIn(index: number) {
     const localDate = addLocalDays(YESTERDAY, -(index - Math.ceil(index / 8)));
     const savedAt = `${localDate}T20:00:00.000Z`;
     return {
@@ -37,7 +29,7 @@ function createCheckIn(index) {
 }
 
 /** The stub serves every row in one response. */
-function createSessionOptions(rowCount) {
+function createSessionOptions(rowCount: number) {
     const period = { id: 'period', startDate: '2026-11-25', endedAt: null };
     const checkIns = Array.from({ length: rowCount }, (_, index) => createCheckIn(index));
     return {

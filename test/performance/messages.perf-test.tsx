@@ -3,14 +3,6 @@ import { MessagesScreen } from '@/screens/member/MessagesScreen';
 import { createMessage, MEMBER_ID } from '../support/socketFixture';
 import { measureScreenRenders } from './measureScreenRenders';
 
-// A phone's viewport. In the default one, the start of the list is in view and loads another page.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 600 }),
-    measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 600 }),
-    measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
-}));
-
 /** The stub serves the whole thread in one response, where the server would send 50 messages. */
 function measureThread(messageCount: number, interact?: () => void) {
     const items = Array.from({ length: messageCount }, (_, index) =>
