@@ -4,6 +4,12 @@ import { TestDevice } from './TestDevice';
 
 export const server = new TestServer();
 
+// Responses, socket frames and timers update the app in real time, also while a test awaits the
+// server, so no `act` scope can enclose them. React has this setting for such end-to-end tests.
+beforeAll(() => {
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 beforeAll(() => server.start());
 beforeEach(() => server.reset());
 afterAll(() => server.stop());
