@@ -20,7 +20,7 @@ export interface CachePersistence {
     stop: () => void;
 }
 
-function shouldPersistQuery(query: Query): boolean {
+function isPersistableQuery(query: Query): boolean {
     return query.state.data !== undefined && query.meta?.isPersisted !== false;
 }
 
@@ -51,7 +51,7 @@ export async function startCachePersistence(
     const save = createCoalescedTask(() =>
         persistQueryClientSave({
             ...options,
-            dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+            dehydrateOptions: { shouldDehydrateQuery: isPersistableQuery },
         }),
     );
     let timeoutId: ReturnType<typeof setTimeout> | undefined;

@@ -9,7 +9,7 @@ import { useComments } from '@/hooks/queries/useComments';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { spacing } from '@/theme';
 import { CommentComposer } from './CommentComposer';
-import { CommentItem } from './CommentItem';
+import { CommentEntry } from './CommentEntry';
 
 interface CommentListProps {
     memberId: string;
@@ -20,7 +20,7 @@ interface CommentListProps {
 export function CommentList({ memberId, checkInId }: CommentListProps): ReactElement {
     const { user } = useCurrentUser();
     const query = useComments(memberId, checkInId);
-    const items = query.data?.map((comment) => <CommentItem key={comment.id} comment={comment} />);
+    const items = query.data?.map((comment) => <CommentEntry key={comment.id} comment={comment} />);
 
     if (user.role === 'member') {
         return (

@@ -13,7 +13,7 @@ interface AvatarProps {
 const AVATAR_TONES: Tone[] = ['accent', 'notice', 'success', 'warning'];
 const FONT_SIZE_RATIO = 0.36;
 
-function getInitials(name: string): string {
+function extractInitials(name: string): string {
     const initials = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
     const outerInitials = initials.length > 2 ? [initials[0], initials.at(-1)] : initials;
     return outerInitials.join('').toUpperCase() || '?';
@@ -37,7 +37,7 @@ export function Avatar({ name, size = 44, tone = selectTone(name) }: AvatarProps
                 allowFontScaling={false}
                 style={{ fontSize: Math.round(size * FONT_SIZE_RATIO), lineHeight: size }}
             >
-                {getInitials(name)}
+                {extractInitials(name)}
             </Text>
         </View>
     );

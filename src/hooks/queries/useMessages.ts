@@ -41,7 +41,7 @@ export function useMessages(memberId: string): Messages {
             })),
     });
 
-    function loadOlderMessages(): void {
+    function fetchOlderPage(): void {
         if (firstSequence > 1 && !isPending) {
             mutate(firstSequence);
         }
@@ -54,7 +54,7 @@ export function useMessages(memberId: string): Messages {
             hasMore: firstSequence > 1,
             isLoading: isPending,
             isError,
-            load: loadOlderMessages,
+            load: fetchOlderPage,
         },
     };
 }

@@ -9,13 +9,13 @@ import { spacing } from '@/theme';
 import { formatDateTime } from '@/utils/dateFormat';
 import { ERASED_STAFF_NAME } from '@/utils/names';
 
-interface CommentItemProps {
+interface CommentEntryProps {
     comment: Schemas['CheckInComment'];
 }
 
 const AVATAR_SIZE = 32;
 
-export function CommentItem({ comment }: CommentItemProps): ReactElement {
+export function CommentEntry({ comment }: CommentEntryProps): ReactElement {
     const now = useNow();
     return (
         <View accessible style={styles.comment}>
