@@ -1,10 +1,10 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays, startOfDay } from 'date-fns';
 import type { Database } from '../../src/db/database.ts';
+import { HOUR_MS } from '../../src/utils/durations.ts';
 import { getLocalDate } from '../../src/utils/timezones.ts';
 import type { MemberProfile } from './demoPeople.ts';
 
-const HOUR_MS = 3_600_000;
 /** No demo event of today is later than this local hour. */
 const LAST_EVENT_HOUR = 18.3;
 

@@ -1,10 +1,9 @@
 import type { Insertable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Users } from '../../src/db/generatedTypes.ts';
+import { DAY_MS } from '../../src/utils/durations.ts';
 import { createUser, type TestUser } from '../factories.ts';
 import type { ExampleContext } from './example.ts';
-
-const DAY_MS = 86_400_000;
 
 export function getTomorrow({ now }: ExampleContext): Date {
     return new Date(now.getTime() + DAY_MS);

@@ -1,8 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
-import { STATUS_CODES } from 'node:http';
 import type { Logger } from 'pino';
 import { isTransientDatabaseError } from '../db/errors.ts';
-import { ProblemError } from './problem.ts';
+import { createProblemBody, ProblemError } from './problem.ts';
 
 /** Maps any thrown value to the problem that the client gets. */
 export function convertToProblem(error: unknown): ProblemError {
@@ -31,7 +30,8 @@ export function convertToProblem(error: unknown): ProblemError {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     return (error: unknown, _request, response, _next) => {
-        const { status, code, message, extensions } = convertToProblem(error);
+        const problem = convertToProblem(error);
+        const { status, extensions } = problem;
         if (status >= 500) {
             logger.error({ err: error }, 'Request failed');
         }
@@ -41,16 +41,6 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
         if (extensions.retryAfterSeconds !== undefined) {
             response.set('Retry-After', String(extensions.retryAfterSeconds));
         }
-        response
-            .status(status)
-            .type('application/problem+json')
-            .json({
-                ...extensions,
-                type: 'about:blank',
-                title: STATUS_CODES[status],
-                status,
-                code,
-                detail: message,
-            });
+        response.status(status).type('application/problem+json').json(createProblemBody(problem));
     };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '../utils/durations.ts';
 import { isTimezoneName } from '../utils/timezones.ts';
 import { ProblemError } from './problem.ts';
 
-const MAX_CLOCK_SKEW_MS = 5 * 60_000;
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const YEAR_RANGE_PATTERN = /^(19|2\d)\d\d-/;
 const YEAR_RANGE_MESSAGE = 'Expected a year from 1900 to 2999';
 
@@ -30,7 +31,9 @@ export const instantSchema = z.iso
     .overwrite((instant) =>
         Number.isNaN(Date.parse(instant)) ? instant : new Date(instant).toISOString(),
     );
-export const nameSchema = createRequiredTextSchema(120).trim();
+export const MAX_NAME_LENGTH = 120;
+
+export const nameSchema = createRequiredTextSchema(MAX_NAME_LENGTH).trim();
 export const noteSchema = createTextSchema(2_000);
 export const emailSchema = z
     .string()
@@ -42,6 +45,13 @@ export const timezoneSchema = z
     .string()
     .max(64)
     .refine(isTimezoneName, 'Expected an IANA time zone such as America/New_York');
+/** A file for the client to save or share. */
+export const fileSchema = z.object({
+    fileName: z.string(),
+    mimeType: z.string(),
+    content: z.string(),
+});
+
 export const memberParamsSchema = z.object({ memberId: idSchema });
 
 /** Throws clock_skew when updatedAt is more than five minutes ahead of now. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema, instantSchema } from './fields.ts';
 import { createValidationError } from './problem.ts';
 
 const DEFAULT_PAGE_SIZE = 50;
@@ -13,6 +14,11 @@ export const pageQuerySchema = z.object({
     cursor: z.string().max(2_000).optional(),
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
+
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+/** The sort key of a list that is ordered by an instant, with the id to break ties. */
+export const instantSortKeySchema = z.tuple([instantSchema, idSchema]);
 
 export function createPageSchema<Item extends z.ZodType>(
     itemSchema: Item,

@@ -1,3 +1,4 @@
+import { STATUS_CODES } from 'node:http';
 import { z } from 'zod';
 
 const fieldErrorSchema = z.object({ field: z.string(), message: z.string() });
@@ -32,6 +33,17 @@ export class ProblemError extends Error {
     ) {
         super(detail);
     }
+}
+
+export function createProblemBody({ status, code, message, extensions }: ProblemError): object {
+    return {
+        ...extensions,
+        type: 'about:blank',
+        title: STATUS_CODES[status],
+        status,
+        code,
+        detail: message,
+    };
 }
 
 /** A record outside the caller's scope gets this same answer as one that does not exist. */

@@ -9,6 +9,8 @@ import { refreshScopes } from './refreshScopes.ts';
 const RETRY_DELAY_MS = 1_000;
 // Bounds the duration of one scope query when every connection is reloaded at once.
 const MAX_RELOAD_COUNT = 200;
+// Every connection adds a session check to each of its user's deliveries.
+export const MAX_CONNECTIONS_PER_USER = 20;
 
 /**
  * Delivers events one batch at a time. That keeps the commit order in which they arrive, and the
@@ -27,6 +29,7 @@ export class Dispatcher {
     /** Resolves once events are routed to connection, or it has closed. */
     addConnection(connection: Connection): Promise<void> {
         this.registry.add(connection);
+        this.dropExcessConnections(connection.userId);
         connection.socket.once('close', () => {
             this.registry.delete(connection);
             this.unsynchronized.delete(connection);
@@ -53,6 +56,14 @@ export class Dispatcher {
     async stop(): Promise<void> {
         this.isStopped = true;
         await this.processing;
+    }
+
+    /** Drops the oldest ones, which are the likeliest to be left over from a change of network. */
+    private dropExcessConnections(userId: string): void {
+        const connections = this.registry.findAudience('owner', userId);
+        for (const { socket } of connections.slice(0, -MAX_CONNECTIONS_PER_USER)) {
+            socket.terminate();
+        }
     }
 
     private reportReady(connection: Connection): void {

@@ -1,7 +1,7 @@
+import { sql } from 'kysely';
 import type { Dependencies } from '../dependencies.ts';
 import { selectMessages } from '../modules/messages/queries.ts';
 import type { Message } from '../modules/messages/schemas.ts';
-import { sql } from 'kysely';
 import { checkScopes, type Scope } from './checkScopes.ts';
 import type { Connection } from './Connection.ts';
 import type { ConnectionRegistry } from './ConnectionRegistry.ts';

@@ -2,7 +2,7 @@ import { STATUS_CODES, type IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { runAsSession, type Caller } from '../db/sessionTransaction.ts';
 import type { Dependencies } from '../dependencies.ts';
-import { createNotFoundError, type ProblemError } from '../http/problem.ts';
+import { createNotFoundError, createProblemBody, type ProblemError } from '../http/problem.ts';
 import { getBearerToken } from '../http/route.ts';
 import { hashToken } from '../utils/tokens.ts';
 
@@ -29,11 +29,10 @@ export async function authenticateUpgrade(
     }));
 }
 
-export function refuseUpgrade(stream: Duplex, { status, code, message }: ProblemError): void {
-    const title = STATUS_CODES[status];
-    const body = JSON.stringify({ type: 'about:blank', title, status, code, detail: message });
+export function refuseUpgrade(stream: Duplex, problem: ProblemError): void {
+    const body = JSON.stringify(createProblemBody(problem));
     const lines = [
-        `HTTP/1.1 ${status} ${title}`,
+        `HTTP/1.1 ${problem.status} ${STATUS_CODES[problem.status]}`,
         'Connection: close',
         'Content-Type: application/problem+json',
         `Content-Length: ${Buffer.byteLength(body)}`,

@@ -1,7 +1,6 @@
 import { tzOffset } from '@date-fns/tz';
+import { DAY_MS, MINUTE_MS } from './durations.ts';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const OFFSET_RANGE_DAYS = 400;
 
 export interface UtcOffset {

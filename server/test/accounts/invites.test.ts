@@ -1,16 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createInvites } from '../../src/modules/invites/createInvites.ts';
 import { updatePerson } from '../../src/modules/people/updatePerson.ts';
+import { DAY_MS } from '../../src/utils/durations.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
-import {
-    countStatus,
-    DAY_MS,
-    deactivateUser,
-    extractToken,
-    logIn,
-    NEW_PASSWORD,
-    repeatConcurrently,
-} from './support.ts';
+import { countStatus, extractToken, logIn, NEW_PASSWORD, repeatConcurrently } from './support.ts';
 
 const server = await startTestServer();
 let program;
@@ -110,7 +103,7 @@ describe('POST /invites', () => {
         await server.runAs(program.admin, async (context) => {
             await updatePerson(context, program.member.id, { coachId });
             response = postInvite({ role: 'member' });
-            await Promise.race([response, server.waitForBlockedConnections()]);
+            await Promise.race([response, server.waitForBlockedConnection()]);
         });
         await response;
         expect((await server.as(program.member).get('/me')).body.user.coachId).toBeNull();
@@ -263,7 +256,7 @@ describe('POST /invites/accept', () => {
 
     it('refuses the invite of a deactivated user', async () => {
         const invite = await createInvite();
-        await deactivateUser(server, invite.userId);
+        await server.updateUser({ id: invite.userId }, { status: 'deactivated' });
         expect((await acceptInvite(invite)).body.code).toBe('invite_revoked');
     });
 
@@ -276,11 +269,7 @@ describe('POST /invites/accept', () => {
     });
 
     it('never replaces an existing password', async () => {
-        await server.ownerDb
-            .updateTable('users')
-            .set({ status: 'invited' })
-            .where('id', '=', program.member.id)
-            .execute();
+        await server.updateUser(program.member, { status: 'invited' });
         const invite = await createInvite({ email: program.member.email });
         expect((await acceptInvite(invite)).body.code).toBe('invite_used');
     });

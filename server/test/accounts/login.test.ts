@@ -2,7 +2,7 @@ import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { TEST_PASSWORD } from '../../dev/factories.ts';
 import { getAddressSubject, RATE_LIMITS } from '../../src/modules/auth/rateLimits.ts';
 import { startTestServer } from '../support/testServer.ts';
-import { countStatus, deactivateUser, logIn, repeatConcurrently } from './support.ts';
+import { countStatus, logIn, repeatConcurrently } from './support.ts';
 
 const server = await startTestServer();
 const EMAIL_LIMIT = RATE_LIMITS.loginByEmail.points;
@@ -34,7 +34,7 @@ describe('POST /auth/login', () => {
     });
 
     it('tells a deactivated user so only with the right password', async () => {
-        await deactivateUser(server, member.id);
+        await server.updateUser(member, { status: 'deactivated' });
         expect((await logIn(server, member, 'wrong')).body.code).toBe('invalid_credentials');
         expect((await logIn(server, member)).body.code).toBe('account_deactivated');
     });

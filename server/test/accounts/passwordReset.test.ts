@@ -1,14 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { TEST_PASSWORD } from '../../dev/factories.ts';
 import { RATE_LIMITS } from '../../src/modules/auth/rateLimits.ts';
+import { DAY_MS, HOUR_MS } from '../../src/utils/durations.ts';
 import { startTestServer } from '../support/testServer.ts';
 import {
     completeReset,
     countStatus,
-    DAY_MS,
-    deactivateUser,
     extractToken,
-    HOUR_MS,
     logIn,
     NEW_PASSWORD,
     repeatConcurrently,
@@ -50,7 +48,7 @@ describe('POST /auth/password-reset', () => {
     });
 
     it('sends nothing to a deactivated user', async () => {
-        await deactivateUser(server, member.id);
+        await server.updateUser(member, { status: 'deactivated' });
         await requestReset(member.email);
         await server.runQueuedJobs();
         expect(server.mailer.sentMails).toEqual([]);

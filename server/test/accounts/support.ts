@@ -1,8 +1,6 @@
 import { TEST_PASSWORD } from '../../dev/factories.ts';
 
 export const NEW_PASSWORD = 'seven quiet morning walks';
-export const HOUR_MS = 3_600_000;
-export const DAY_MS = 24 * HOUR_MS;
 
 export function extractToken(text) {
     return /#([\w-]+)/.exec(text)[1];
@@ -18,14 +16,6 @@ export function repeatConcurrently(count, callback) {
 
 export function countStatus(responses, expectedStatus) {
     return responses.filter(({ status }) => status === expectedStatus).length;
-}
-
-export async function deactivateUser(server, userId) {
-    await server.ownerDb
-        .updateTable('users')
-        .set({ status: 'deactivated' })
-        .where('id', '=', userId)
-        .execute();
 }
 
 export async function requestResetToken(server, { email }) {

@@ -139,6 +139,11 @@ describe('a file that is refused', () => {
             `Email${'\n'.repeat(10_001)}a@example.org`,
             'too_many_rows',
         ],
+        [
+            'an Email column after 200 others',
+            `${'Other,'.repeat(200)}Email`,
+            'email_column_missing',
+        ],
         ['2,001 rows', `Email${'\na@example.org'.repeat(2_001)}`, 'too_many_rows'],
     ])('with %s gets its code', (_, content, code) => {
         expect(() => planFile(content)).toThrow(expect.objectContaining({ code }));

@@ -20,13 +20,6 @@ async function countActiveAdmins(orgId) {
     return admins.length;
 }
 
-async function countBlockedConnections() {
-    const { rowCount } = await server.dependencies.ownerPool.query(
-        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    );
-    return rowCount;
-}
-
 describe('the last active administrator', () => {
     it.each([{ status: 'deactivated' }, { role: 'coach' }])('is refused %j', async (changes) => {
         const { admin } = await server.createProgram();
@@ -72,7 +65,7 @@ describe('the last active administrator', () => {
             .where('id', '=', otherAdmin.id)
             .execute()
             .catch((error: unknown) => error);
-        await expect.poll(countBlockedConnections).toBe(1);
+        await server.waitForBlockedConnection();
         await transaction.commit().execute();
         expect(await deletion).toMatchObject({ constraint: 'users_last_admin' });
         expect(await countActiveAdmins(orgId)).toBe(1);

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../../src/utils/durations.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
-const DAY_MS = 86_400_000;
 
 async function listNames(admin, query) {
     const { body } = await server.as(admin).get(`/users?${query}`);

@@ -12,7 +12,7 @@ beforeEach(async () => {
     program = await server.createProgram();
 });
 
-async function checkIn(member, localDate, values = {}) {
+async function saveCheckIn(member, localDate, values = {}) {
     const updatedAt = `${localDate}T17:00:00.000Z`;
     server.clock.setTime(updatedAt);
     await server.as(member).put(`/me/check-ins/daily/${localDate}`, {
@@ -36,9 +36,13 @@ async function getReport(query, path = '/report') {
 
 describe('GET /report', () => {
     it('averages daily check-ins for the program and for each house', async () => {
-        await checkIn(program.member, '2027-01-18', { mood: 5, craving: 0, sleepHours: 8 });
-        await checkIn(program.member, '2027-01-19', { mood: 4, craving: 1, sleepHours: 6.5 });
-        await checkIn(program.otherMember, '2027-01-19', { mood: 3, craving: 5, sleepHours: 5 });
+        await saveCheckIn(program.member, '2027-01-18', { mood: 5, craving: 0, sleepHours: 8 });
+        await saveCheckIn(program.member, '2027-01-19', { mood: 4, craving: 1, sleepHours: 6.5 });
+        await saveCheckIn(program.otherMember, '2027-01-19', {
+            mood: 3,
+            craving: 5,
+            sleepHours: 5,
+        });
         expect(await getReport(SECOND_WEEK)).toMatchObject({
             program: {
                 activeMemberCount: 2,
@@ -58,8 +62,8 @@ describe('GET /report', () => {
     });
 
     it('clips ISO weeks to the range, and leaves a week without check-ins null', async () => {
-        await checkIn(program.member, '2027-01-14', { mood: 5 });
-        await checkIn(program.member, '2027-01-17', { mood: 2 });
+        await saveCheckIn(program.member, '2027-01-14', { mood: 5 });
+        await saveCheckIn(program.member, '2027-01-17', { mood: 2 });
         expect((await getReport('from=2027-01-15&to=2027-01-19')).program.weeks).toMatchObject([
             { from: '2027-01-15', to: '2027-01-17', averageMood: 2, checkInRate: 1 / 6 },
             { from: '2027-01-18', to: '2027-01-19', averageMood: null, checkInRate: 0 },
@@ -67,15 +71,15 @@ describe('GET /report', () => {
     });
 
     it('excludes the day of joining and today from the rate', async () => {
-        await checkIn(program.member, '2027-01-11');
-        await checkIn(program.member, '2027-01-12');
-        await checkIn(program.member, '2027-01-27');
+        await saveCheckIn(program.member, '2027-01-11');
+        await saveCheckIn(program.member, '2027-01-12');
+        await saveCheckIn(program.member, '2027-01-27');
         const { houses } = await getReport('from=2027-01-01&to=2027-01-31');
         expect(houses[0].section).toMatchObject({ checkInCount: 3, checkInRate: 1 / 15 });
     });
 
     it('expects no check-in while a member was deactivated', async () => {
-        await checkIn(program.member, '2027-01-18');
+        await saveCheckIn(program.member, '2027-01-18');
         await setStatus(program.member, 'deactivated', '2027-01-19T17:00:00.000Z');
         await setStatus(program.member, 'active', '2027-01-23T17:00:00.000Z');
         const { houses } = await getReport(SECOND_WEEK);
@@ -83,7 +87,7 @@ describe('GET /report', () => {
     });
 
     it('counts a check-in once on a day of deactivation and reactivation', async () => {
-        await checkIn(program.member, '2027-01-19');
+        await saveCheckIn(program.member, '2027-01-19');
         await setStatus(program.member, 'deactivated', '2027-01-19T18:00:00.000Z');
         await setStatus(program.member, 'active', '2027-01-19T19:00:00.000Z');
         expect((await getReport(SECOND_WEEK)).program.checkInCount).toBe(1);
@@ -121,9 +125,9 @@ describe('alerts in the report', () => {
     }
 
     it('counts them by type, with the median time to acknowledge', async () => {
-        await checkIn(program.member, '2027-01-18', { craving: 9 });
+        await saveCheckIn(program.member, '2027-01-18', { craving: 9 });
         await acknowledgeAlertAfter(10);
-        await checkIn(program.otherMember, '2027-01-19', { craving: 9 });
+        await saveCheckIn(program.otherMember, '2027-01-19', { craving: 9 });
         await acknowledgeAlertAfter(30);
         expect((await getReport(SECOND_WEEK)).program).toMatchObject({
             alertCounts: { highCraving: 2, lowMoodStreak: 0, missedCheckin: 0 },
@@ -132,9 +136,9 @@ describe('alerts in the report', () => {
     });
 
     it('keeps the first acknowledgement of a reopened alert', async () => {
-        await checkIn(program.member, '2027-01-18', { craving: 9 });
+        await saveCheckIn(program.member, '2027-01-18', { craving: 9 });
         await acknowledgeAlertAfter(10);
-        await checkIn(program.member, '2027-01-20', { craving: 9 });
+        await saveCheckIn(program.member, '2027-01-20', { craving: 9 });
         await acknowledgeAlertAfter(5);
         expect((await getReport(SECOND_WEEK)).program.medianAcknowledgeMinutes).toBe(10);
     });
@@ -142,7 +146,7 @@ describe('alerts in the report', () => {
 
 describe('GET /report/export', () => {
     it("holds the report's figures", async () => {
-        await checkIn(program.member, '2027-01-18', { mood: 5 });
+        await saveCheckIn(program.member, '2027-01-18', { mood: 5 });
         const { content } = await getReport(SECOND_WEEK, '/report/export');
         expect(parse(content, { bom: true, columns: true })[0]).toMatchObject({
             House: 'Whole program',

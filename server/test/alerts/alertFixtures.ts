@@ -36,13 +36,5 @@ export function createAlertFixtures(server) {
             server.clock.setTime(time);
             return server.runScheduledJob('record_missed_check_ins');
         },
-
-        updateUser(user, values) {
-            return server.ownerDb
-                .updateTable('users')
-                .set(values)
-                .where('id', '=', user.id)
-                .execute();
-        },
     };
 }

@@ -4,7 +4,7 @@ import { startTestServer } from '../support/testServer.ts';
 import { createAlertFixtures } from './alertFixtures.ts';
 
 const server = await startTestServer();
-const { saveCheckIn, listAlerts, listNotifications, updateUser } = createAlertFixtures(server);
+const { saveCheckIn, listAlerts, listNotifications } = createAlertFixtures(server);
 const TODAY = '2027-01-11';
 let program, member, coach;
 
@@ -178,7 +178,7 @@ describe('support-alert notifications', () => {
     });
 
     it('reach the administrators when the member has no other staff', async () => {
-        await updateUser(member, { coachId: null, houseId: null });
+        await server.updateUser(member, { coachId: null, houseId: null });
         await saveCheckIn(member, TODAY, { craving: 9 });
         expect(await listNotifications(program.admin)).toHaveLength(1);
     });

@@ -1,12 +1,11 @@
-import { sql } from 'kysely';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { recordCheckInAlerts } from '../../src/modules/alerts/checkInAlerts.ts';
 import { upsertCheckIn } from '../../src/modules/checkIns/queries.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { createAlertFixtures } from './alertFixtures.ts';
 
 const server = await startTestServer();
-const { saveCheckIn, listAlerts, listNotifications, runMissedCheckInJob, updateUser } =
+const { saveCheckIn, listAlerts, listNotifications, runMissedCheckInJob } =
     createAlertFixtures(server);
 // Everyone joins on January 11, so January 12 is the first date that can be missed.
 const FIRST_DATE = '2027-01-12';
@@ -60,13 +59,13 @@ describe('the missed-check-in job', () => {
     });
 
     it.each(['invited', 'deactivated'])('skips a member who is %s', async (status) => {
-        await updateUser(member, { status });
+        await server.updateUser(member, { status });
         await runMissedCheckInJob(FIRST_MIDNIGHT);
         expect(await listMissedDates()).toEqual([]);
     });
 
     it('starts on the day after a reactivation', async () => {
-        await updateUser(member, { activatedAt: '2027-01-13T20:00:00Z' });
+        await server.updateUser(member, { activatedAt: '2027-01-13T20:00:00Z' });
         await runMissedCheckInJob('2027-01-15T05:00:00Z');
         expect(await listMissedDates()).toEqual(['2027-01-14']);
     });
@@ -108,7 +107,7 @@ describe('missed-check-in notifications', () => {
     });
 
     it('gives a staff member one for all of their members', async () => {
-        await updateUser(program.otherMember, { coachId: coach.id });
+        await server.updateUser(program.otherMember, { coachId: coach.id });
         await runMissedCheckInJob(FIRST_MIDNIGHT);
         expect(await listNotifications(coach)).toEqual([
             { kind: 'missed_checkin', memberId: null, subjectId: null },
@@ -132,7 +131,7 @@ describe('clock and zone changes', () => {
     it('skips the dates that a change of zone cut short', async () => {
         // 13:00 on January 12 in New York is 03:00 on January 13 in Tokyo.
         server.clock.setTime('2027-01-12T18:00:00Z');
-        await updateUser(member, { activatedAt: '2027-01-11T12:00:00Z' });
+        await server.updateUser(member, { activatedAt: '2027-01-11T12:00:00Z' });
         await server.as(program.admin).patch('/organization', { timezone: 'Asia/Tokyo' });
         await runMissedCheckInJob('2027-01-14T15:00:00Z');
         expect(await listMissedDates()).toEqual(['2027-01-14']);
@@ -183,16 +182,6 @@ describe('a check-in that races the job', () => {
         return upsertCheckIn(context, { kind: 'daily', localDate: FIRST_DATE }, values);
     }
 
-    function waitUntilBlockedOnLock() {
-        return vi.waitUntil(async () => {
-            const { rows } = await sql`SELECT 1 FROM pg_stat_activity
-                WHERE datname = current_database() AND wait_event_type = 'Lock'`.execute(
-                server.ownerDb,
-            );
-            return rows.length > 0;
-        }, 10_000);
-    }
-
     it('resolves the alert that the job created before the check-in committed', async () => {
         await server.runAs(member, async (context) => {
             const checkIn = await storeCheckIn(context);
@@ -207,7 +196,7 @@ describe('a check-in that races the job', () => {
         await server.runAs(member, async (context) => {
             await recordCheckInAlerts(context, await storeCheckIn(context));
             jobPromise = runMissedCheckInJob(FIRST_MIDNIGHT);
-            await waitUntilBlockedOnLock();
+            await server.waitForBlockedConnection();
         });
         await jobPromise;
         expect(await listNotifications(member)).toEqual([]);

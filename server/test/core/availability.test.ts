@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { createEmptyDatabase } from '../../dev/databases.ts';
 import { withClient } from '../../src/db/connections.ts';
 import { assertMigrated, migrateDatabase } from '../../src/db/migrations.ts';
@@ -16,18 +16,6 @@ function withBlockedRequests(callback) {
         await client.query('BEGIN; LOCK TABLE houses');
         return callback();
     });
-}
-
-function waitForBlockedRequest() {
-    return vi.waitUntil(
-        async () =>
-            (
-                await ownerPool.query(
-                    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-                )
-            ).rowCount,
-        { timeout: 4_000 },
-    );
 }
 
 describe('overload', () => {
@@ -54,7 +42,7 @@ describe('a lost database connection', () => {
         const { member } = await server.createProgram();
         const response = await withBlockedRequests(async () => {
             const request = server.as(member).get('/me');
-            await waitForBlockedRequest();
+            await server.waitForBlockedConnection();
             await ownerPool.query(
                 "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
             );
@@ -72,7 +60,7 @@ describe('shutdown', () => {
             const request = createApiClient(`http://127.0.0.1:${instance.port}`, member.token).get(
                 '/me',
             );
-            await waitForBlockedRequest();
+            await server.waitForBlockedConnection();
             const stopped = instance.stop();
             await sleep(200);
             return { request, stopped };

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../../src/utils/durations.ts';
 import { startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
-const DAY_MS = 86_400_000;
 
 describe('GET /me', () => {
     it('returns the caller with the names of their house and coach', async () => {
@@ -53,11 +53,7 @@ describe('session authentication', () => {
 
     it("refuses a deactivated user's next request", async () => {
         const { member } = await server.createProgram();
-        await server.ownerDb
-            .updateTable('users')
-            .set({ status: 'deactivated' })
-            .where('id', '=', member.id)
-            .execute();
+        await server.updateUser(member, { status: 'deactivated' });
         expect((await server.as(member).get('/me')).body).toMatchObject({
             status: 401,
             code: 'account_deactivated',

@@ -66,6 +66,19 @@ describe('message notifications', () => {
         expect(await listNotifications(member)).toEqual([{ kind: 'message', readAt: null }]);
     });
 
+    it('renew a read entry under its id, so that an older push still opens it', async () => {
+        const { member, coach, houseManager } = await server.createProgram();
+        await createMessage(server, coach, member);
+        await server.runQueuedJobs();
+        await markRead(member, member, 1);
+        const [{ id }] = (await server.as(member).get('/me/notifications')).body.items;
+        await createMessage(server, houseManager, member);
+        await server.runQueuedJobs();
+        expect((await server.as(member).get('/me/notifications')).body.items).toMatchObject([
+            { id, readAt: null, actorName: houseManager.displayName },
+        ]);
+    });
+
     it('are not repeated when the job runs again', async () => {
         const { member, coach } = await server.createProgram();
         await createMessage(server, coach, member);

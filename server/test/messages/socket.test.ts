@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { MAX_CONNECTIONS_PER_USER } from '../../src/realtime/Dispatcher.ts';
 import { MAX_FRAMES_PER_WINDOW } from '../../src/realtime/rateLimit.ts';
 import { startServer } from '../../src/server.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { getSocketUrl, openSocket, TestSocket } from '../support/TestSocket.ts';
-import { createMessage, drainFrames, updateUser } from './support.ts';
+import { createMessage, drainFrames } from './support.ts';
 
 const server = await startTestServer();
-const connect = (user) => openSocket(server.baseUrl, user);
+const connectUser = (user) => openSocket(server.baseUrl, user);
 
 async function getRefusalStatus(url, headers) {
     const [, response] = await once(new WebSocket(url, { headers }), 'unexpected-response');
@@ -35,7 +36,7 @@ describe('the handshake', () => {
 
     it('refuses a deactivated user', async () => {
         const { member } = await server.createProgram();
-        await updateUser(server, member, { status: 'deactivated' });
+        await server.updateUser(member, { status: 'deactivated' });
         const headers = { Authorization: `Bearer ${member.token}` };
         expect(await getRefusalStatus(getSocketUrl(server.baseUrl), headers)).toBe(401);
     });
@@ -55,6 +56,16 @@ describe('the handshake', () => {
         expect(client.socket.protocol).toBe('handrail');
     });
 
+    it("drops a user's oldest socket above the limit", async () => {
+        const { member } = await server.createProgram();
+        const oldestClient = await connectUser(member);
+        const newerClients = await Promise.all(
+            Array.from({ length: MAX_CONNECTIONS_PER_USER }, () => connectUser(member)),
+        );
+        await oldestClient.waitForClose();
+        expect(newerClients.filter(({ closeCode }) => closeCode !== undefined)).toEqual([]);
+    });
+
     it('refuses plain-text traffic behind a proxy', async () => {
         const { member } = await server.createProgram();
         const instance = await startSecondInstance({ trustedProxies: 'loopback' });
@@ -67,7 +78,7 @@ describe('the handshake', () => {
 describe('message.send', () => {
     it("delivers to the member's care team with the author", async () => {
         const { member, coach } = await server.createProgram();
-        const [memberClient, coachClient] = [await connect(member), await connect(coach)];
+        const [memberClient, coachClient] = [await connectUser(member), await connectUser(coach)];
         await coachClient.sendMessage('How was today?', { memberId: member.id });
         const { message } = await memberClient.waitForFrame(({ type }) => type === 'message.new');
         expect(message).toMatchObject({
@@ -81,14 +92,14 @@ describe('message.send', () => {
 
     it('acknowledges a message exactly once', async () => {
         const { member, orgId } = await server.createProgram();
-        const client = await connect(member);
+        const client = await connectUser(member);
         await client.sendMessage('Hello');
         const frames = await drainFrames(server, client, orgId);
         expect(frames.filter(({ type }) => type === 'message.new')).toHaveLength(1);
     });
 
     it('answers a repeated clientId with the original message', async () => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         const original = await client.sendMessage('First');
         expect(await client.sendMessage('Second', { clientId: original.clientId })).toEqual(
             original,
@@ -96,7 +107,7 @@ describe('message.send', () => {
     });
 
     it('leaves no gap in the sequence after a duplicate', async () => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         const { clientId } = await client.sendMessage('First');
         await client.sendMessage('First', { clientId });
         expect((await client.sendMessage('Second')).sequence).toBe(2);
@@ -105,7 +116,7 @@ describe('message.send', () => {
     it("treats another sender's clientId as a new message", async () => {
         const { member, coach } = await server.createProgram();
         const { clientId } = await createMessage(server, member, member);
-        const coachClient = await connect(coach);
+        const coachClient = await connectUser(coach);
         coachClient.sendFrame({ type: 'message.send', clientId, body: 'Hi', memberId: member.id });
         const { message } = await coachClient.waitForFrame(
             (frame) => frame.message?.senderId === coach.id,
@@ -114,7 +125,7 @@ describe('message.send', () => {
     });
 
     it('keeps the order of frames that are sent without waiting', async () => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         const bodies = ['x'.repeat(4_000), 'short', 'shorter'];
         bodies.forEach((body) =>
             client.sendFrame({ type: 'message.send', clientId: randomUUID(), body }),
@@ -127,7 +138,7 @@ describe('message.send', () => {
         ['4,000 emoji', '🙂'.repeat(4_000)],
         ['markup', "<b>bold</b> & '; DROP TABLE messages; --"],
     ])('stores %s unchanged', async (_name, body) => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         expect((await client.sendMessage(body)).body).toBe(body);
     });
 
@@ -135,7 +146,7 @@ describe('message.send', () => {
         'refuses %s as not found',
         async (senderName) => {
             const program = await server.createProgram();
-            const client = await connect(program[senderName]);
+            const client = await connectUser(program[senderName]);
             expect(await client.sendMessage('Hi', { memberId: program.member.id })).toMatchObject({
                 status: 404,
             });
@@ -144,7 +155,7 @@ describe('message.send', () => {
 
     it("refuses another organization's administrator as not found", async () => {
         const { member } = await server.createProgram();
-        const client = await connect((await server.createProgram()).admin);
+        const client = await connectUser((await server.createProgram()).admin);
         expect(await client.sendMessage('Hi', { memberId: member.id })).toMatchObject({
             status: 404,
         });
@@ -152,20 +163,20 @@ describe('message.send', () => {
 
     it('refuses a message to a deactivated member', async () => {
         const { member, coach } = await server.createProgram();
-        await updateUser(server, member, { status: 'deactivated' });
-        const client = await connect(coach);
+        await server.updateUser(member, { status: 'deactivated' });
+        const client = await connectUser(coach);
         expect(await client.sendMessage('Hi', { memberId: member.id })).toMatchObject({
             code: 'member_deactivated',
         });
     });
 
     it('requires memberId from staff', async () => {
-        const client = await connect((await server.createProgram()).coach);
+        const client = await connectUser((await server.createProgram()).coach);
         expect(await client.sendMessage('Hi')).toMatchObject({ code: 'validation_failed' });
     });
 
     it('logs no message text', async () => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         await client.sendMessage('A private sentence');
         expect(server.logLines.join('')).not.toContain('private sentence');
     });
@@ -179,7 +190,7 @@ describe('bad input', () => {
         ['a NUL character', 'a\0b'],
         ['a body that is not text', 7],
     ])('refuses %s', async (_name, body) => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         expect(await client.sendMessage(body)).toMatchObject({
             type: 'message.rejected',
             code: 'validation_failed',
@@ -194,7 +205,7 @@ describe('bad input', () => {
         ['an unknown type', '{"type":"message.delete"}'],
         ['a binary frame', Buffer.from([0xff, 0x00])],
     ])('refuses %s and keeps the socket usable', async (_name, data) => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         client.socket.send(data);
         await client.sendMessage('Still here');
         expect(client.listFrames('message.rejected')).toMatchObject([
@@ -203,13 +214,13 @@ describe('bad input', () => {
     });
 
     it('closes a socket that sends an oversized frame', async () => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         client.socket.send('x'.repeat(300_000));
         expect(await client.waitForClose()).toBe(1009);
     });
 
     it('refuses frames above the rate limit', async () => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         for (let index = 0; index <= MAX_FRAMES_PER_WINDOW; index += 1) {
             client.sendFrame({ type: 'scope.check', memberIds: [] });
         }
@@ -224,7 +235,7 @@ describe('the connection', () => {
     it('gets a heartbeat frame', async () => {
         const { member } = await server.createProgram();
         useFakeIntervals();
-        const client = await connect(member);
+        const client = await connectUser(member);
         vi.advanceTimersByTime(25_000);
         await client.waitForFrameCount('heartbeat', 1);
     });
@@ -232,13 +243,13 @@ describe('the connection', () => {
     it('is dropped when a ping goes unanswered', async () => {
         const { member } = await server.createProgram();
         useFakeIntervals();
-        const client = await connect(member);
+        const client = await connectUser(member);
         vi.advanceTimersByTime(50_000);
         expect(await client.waitForClose()).toBe(1006);
     });
 
     it('is dropped when the client stops reading', async () => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         const bufferedAmount = vi
             .spyOn(WebSocket.prototype, 'bufferedAmount', 'get')
             .mockReturnValue(2 ** 21);
@@ -264,7 +275,7 @@ describe('after the LISTEN connection drops', () => {
     }
 
     it('still acknowledges a message', async () => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         await terminateListener();
         expect((await client.sendMessage('Hello')).sequence).toBe(1);
         await client.waitForFrameCount('sync.required', 1);
@@ -272,7 +283,7 @@ describe('after the LISTEN connection drops', () => {
 
     it('asks clients to resynchronize, then delivers again', async () => {
         const { member, coach } = await server.createProgram();
-        const client = await connect(coach);
+        const client = await connectUser(coach);
         await terminateListener();
         await client.waitForFrameCount('sync.required', 1);
         await createMessage(server, member, member);
@@ -281,9 +292,9 @@ describe('after the LISTEN connection drops', () => {
 
     it('reports a reassignment whose event was lost', async () => {
         const { member, coach } = await server.createProgram();
-        const client = await connect(coach);
+        const client = await connectUser(coach);
         await terminateListener();
-        await updateUser(server, member, { coachId: null });
+        await server.updateUser(member, { coachId: null });
         expect(
             (await client.waitForFrame(({ type }) => type === 'member.removed')).memberIds,
         ).toEqual([member.id]);

@@ -4,13 +4,13 @@ import { describe, expect, it } from 'vitest';
 import { createSession } from '../../src/modules/auth/sessions.ts';
 import { startTestServer } from '../support/testServer.ts';
 import { openSocket } from '../support/TestSocket.ts';
-import { createMessage, drainFrames, updateUser } from './support.ts';
+import { createMessage, drainFrames } from './support.ts';
 
 const server = await startTestServer();
 const SESSION_ENDED_CLOSE_CODE = 4401;
 
 /** Opens a socket on which no event of the test's setup is still to come. */
-async function connect(user) {
+async function connectUser(user) {
     const client = await openSocket(server.baseUrl, user);
     await drainFrames(server, client, user.orgId);
     return client;
@@ -18,7 +18,7 @@ async function connect(user) {
 
 /** Returns the frames that user's socket gets for change. */
 async function recordFrames(user, change) {
-    const client = await connect(user);
+    const client = await connectUser(user);
     await change();
     return drainFrames(server, client, user.orgId);
 }
@@ -34,24 +34,20 @@ function saveCheckIn(member, craving = 2) {
 
 function saveJournalEntry(member) {
     const time = server.clock.now().toISOString();
-    return server
-        .as(member)
-        .put(`/me/journal-entries/${randomUUID()}`, {
-            body: 'Private',
-            createdAt: time,
-            updatedAt: time,
-        });
+    return server.as(member).put(`/me/journal-entries/${randomUUID()}`, {
+        body: 'Private',
+        createdAt: time,
+        updatedAt: time,
+    });
 }
 
 function saveGratitudeItem(member) {
     const time = server.clock.now().toISOString();
-    return server
-        .as(member)
-        .put(`/me/gratitude-items/${randomUUID()}`, {
-            text: 'Private',
-            createdAt: time,
-            updatedAt: time,
-        });
+    return server.as(member).put(`/me/gratitude-items/${randomUUID()}`, {
+        text: 'Private',
+        createdAt: time,
+        updatedAt: time,
+    });
 }
 
 describe('message delivery', () => {
@@ -100,7 +96,7 @@ describe('an open socket after a change of scope', () => {
     it('gets only member.removed once its member has another coach', async () => {
         const { member, coach, otherCoach } = await server.createProgram();
         const frames = await recordFrames(coach, async () => {
-            await updateUser(server, member, { coachId: otherCoach.id });
+            await server.updateUser(member, { coachId: otherCoach.id });
             await createMessage(server, member, member);
             await saveCheckIn(member, 9);
         });
@@ -110,7 +106,7 @@ describe('an open socket after a change of scope', () => {
     it("gets a newly assigned member's messages", async () => {
         const { member, otherCoach } = await server.createProgram();
         const frames = await recordFrames(otherCoach, async () => {
-            await updateUser(server, member, { coachId: otherCoach.id });
+            await server.updateUser(member, { coachId: otherCoach.id });
             await createMessage(server, member, member);
         });
         expect(frames.map(({ type }) => type)).toContain('message.new');
@@ -119,7 +115,7 @@ describe('an open socket after a change of scope', () => {
     it('loses the residents of the house that its manager left', async () => {
         const { member, houseManager, otherHouseId } = await server.createProgram();
         const frames = await recordFrames(houseManager, async () => {
-            await updateUser(server, houseManager, { houseId: otherHouseId });
+            await server.updateUser(houseManager, { houseId: otherHouseId });
             await createMessage(server, member, member);
         });
         expect(frames).toEqual([
@@ -147,7 +143,7 @@ describe('an open socket after a change of scope', () => {
 
     it('answers scope.check with the members that are out of scope', async () => {
         const { member, otherMember, coach } = await server.createProgram();
-        const client = await connect(coach);
+        const client = await connectUser(coach);
         client.sendFrame({ type: 'scope.check', memberIds: [member.id, otherMember.id] });
         expect(
             (await client.waitForFrame(({ type }) => type === 'member.removed')).memberIds,
@@ -158,14 +154,14 @@ describe('an open socket after a change of scope', () => {
 describe('an open socket after its session ends', () => {
     it.each([
         ['sign-out', (user) => server.as(user).post('/auth/logout')],
-        ['deactivation', (user) => updateUser(server, user, { status: 'deactivated' })],
+        ['deactivation', (user) => server.updateUser(user, { status: 'deactivated' })],
         [
             'erasure',
             (user) => server.ownerDb.deleteFrom('users').where('id', '=', user.id).execute(),
         ],
     ])('is closed at %s, with no further frame', async (_name, endSession) => {
         const { member, coach } = await server.createProgram();
-        const client = await connect(coach);
+        const client = await connectUser(coach);
         await endSession(coach);
         await createMessage(server, member, member);
         expect(await client.waitForClose()).toBe(SESSION_ENDED_CLOSE_CODE);
@@ -174,13 +170,13 @@ describe('an open socket after its session ends', () => {
 
     it('is closed without waiting for another event', async () => {
         const { member } = await server.createProgram();
-        const client = await connect(member);
+        const client = await connectUser(member);
         await server.as(member).post('/auth/logout');
         expect(await client.waitForClose()).toBe(SESSION_ENDED_CLOSE_CODE);
     });
 
     it('cannot send once the session has expired', async () => {
-        const client = await connect((await server.createProgram()).member);
+        const client = await connectUser((await server.createProgram()).member);
         server.clock.advanceTime(31 * 86_400_000);
         client.sendFrame({ type: 'message.send', clientId: randomUUID(), body: 'Hello' });
         expect(await client.waitForClose()).toBe(SESSION_ENDED_CLOSE_CODE);

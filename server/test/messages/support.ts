@@ -14,10 +14,6 @@ export async function createMessage(server, sender, member, body = 'Hello') {
     return message;
 }
 
-export function updateUser(server, user, values) {
-    return server.ownerDb.updateTable('users').set(values).where('id', '=', user.id).execute();
-}
-
 /**
  * Events arrive in commit order, so once a change made now has reached client, every earlier
  * event has too. Returns the frames that preceded it.

@@ -2,11 +2,11 @@ import { describe, expect, it } from 'vitest';
 import type { TestProgram, TestUser } from '../../dev/factories.ts';
 import type { NotificationKind } from '../../src/db/generatedTypes.ts';
 import type { Notification } from '../../src/modules/notifications/schemas.ts';
+import { DAY_MS } from '../../src/utils/durations.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
 import { notifyUser } from './support.ts';
 
 const server = await startTestServer();
-const DAY_MS = 86_400_000;
 
 function notifyMember({ member, coach }: TestProgram, kind: NotificationKind): Promise<void> {
     return notifyUser(server, { sender: coach, recipient: member, member, kind });
@@ -64,11 +64,7 @@ describe('GET /me/notifications', () => {
             member,
             kind: 'support_alert',
         });
-        await server.ownerDb
-            .updateTable('users')
-            .set({ coachId: otherCoach.id })
-            .where('id', '=', member.id)
-            .execute();
+        await server.updateUser(member, { coachId: otherCoach.id });
         expect([await listNotifications(coach), await getUnreadCount(coach)]).toEqual([[], 0]);
     });
 

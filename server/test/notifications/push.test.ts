@@ -125,11 +125,7 @@ describe('send_push', () => {
     it('skips a user who was deactivated before the job ran', async () => {
         const program = await server.createProgram();
         await notifyCoach(program, 'message');
-        await server.ownerDb
-            .updateTable('users')
-            .set({ status: 'deactivated' })
-            .where('id', '=', program.coach.id)
-            .execute();
+        await server.updateUser(program.coach, { status: 'deactivated' });
         await server.runQueuedJobs();
         expect(sentPushes).toEqual([]);
     });

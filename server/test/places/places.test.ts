@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import type { TestProgram, TestUser } from '../../dev/factories.ts';
 import { createSession } from '../../src/modules/auth/sessions.ts';
+import { MINUTE_MS } from '../../src/utils/durations.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
-const MINUTE_MS = 60_000;
 const FIRST_FIX = { lat: 40.7359, lng: -73.9911, accuracyM: 20 };
 const SECOND_FIX = { lat: 40.74, lng: -73.98, accuracyM: null };
 const ERASED_COORDINATES = { lat: null, lng: null, accuracyM: null };
@@ -218,7 +218,7 @@ describe('revoking a sign-in session', () => {
         await server.runAs(program.member, async ({ db }) => {
             await db.deleteFrom('sessions').execute();
             response = startSession();
-            await server.waitForBlockedConnections();
+            await server.waitForBlockedConnection();
         });
         expect([(await response).status, await getStoredSession()]).toEqual([409, undefined]);
     });

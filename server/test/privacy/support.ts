@@ -95,56 +95,56 @@ export async function populateMember(server, program) {
     const marker = randomUUID();
     const [createdAt, updatedAt] = [START_TIME, START_TIME];
     const memberPath = `/members/${member.id}`;
-    const put = (user, path, body) => expectSuccess(server.as(user).put(path, body));
+    const putAsUser = (user, path, body) => expectSuccess(server.as(user).put(path, body));
 
     await expectSuccess(server.as(member).patch('/me', { displayName: `${marker} name` }));
     const values = { mood: 2, craving: 9, sleepHours: 6.5, updatedAt };
-    const checkIn = await put(member, '/me/check-ins/daily/2027-01-11', {
+    const checkIn = await putAsUser(member, '/me/check-ins/daily/2027-01-11', {
         ...values,
         note: `${marker} note`,
     });
-    await put(member, '/me/check-ins/weekly/2027-01-11', {
+    await putAsUser(member, '/me/check-ins/weekly/2027-01-11', {
         ...values,
         wins: `${marker} wins`,
         challenges: `${marker} challenges`,
     });
-    await put(member, `/me/journal-entries/${randomUUID()}`, {
+    await putAsUser(member, `/me/journal-entries/${randomUUID()}`, {
         body: `${marker} journal`,
         createdAt,
         updatedAt,
     });
-    await put(member, `/me/gratitude-items/${randomUUID()}`, {
+    await putAsUser(member, `/me/gratitude-items/${randomUUID()}`, {
         text: `${marker} gratitude`,
         createdAt,
         updatedAt,
     });
     for (const section of ['triggers', 'copingSteps', 'supportContacts']) {
-        await put(member, `/me/plan/${section}`, { text: `${marker} ${section}`, updatedAt });
+        await putAsUser(member, `/me/plan/${section}`, { text: `${marker} ${section}`, updatedAt });
     }
-    await put(member, `/me/sobriety-periods/${randomUUID()}`, {
+    await putAsUser(member, `/me/sobriety-periods/${randomUUID()}`, {
         periodIndex: 0,
         startDate: '2026-11-25',
         updatedAt,
     });
-    await put(member, `/me/place-sessions/${randomUUID()}`, {
+    await putAsUser(member, `/me/place-sessions/${randomUUID()}`, {
         label: `${marker} place`,
         note: `${marker} placeNote`,
         lat: 40.5,
         lng: -74.25,
     });
-    await put(member, '/me/device-token', { token: marker, platform: 'ios' });
+    await putAsUser(member, '/me/device-token', { token: marker, platform: 'ios' });
     await expectSuccess(
         server.as(member).patch('/me/notification-prefs', { reminderTime: '21:15' }),
     );
     await createMessage(server, member, member, `${marker} message`);
 
     await createMessage(server, coach, member, `${marker} reply`);
-    await put(coach, `${memberPath}/goals/${randomUUID()}`, {
+    await putAsUser(coach, `${memberPath}/goals/${randomUUID()}`, {
         title: `${marker} goal`,
         detail: `${marker} detail`,
         updatedAt,
     });
-    await put(coach, `${memberPath}/check-ins/${checkIn.id}/comments/${randomUUID()}`, {
+    await putAsUser(coach, `${memberPath}/check-ins/${checkIn.id}/comments/${randomUUID()}`, {
         text: `${marker} comment`,
     });
     await expectSuccess(server.as(coach).get(`${memberPath}/plan`));

@@ -3,7 +3,7 @@ import { createAlertFixtures } from '../alerts/alertFixtures.ts';
 import { START_TIME, startTestServer } from '../support/testServer.ts';
 
 const server = await startTestServer();
-const { saveCheckIn, listAlerts, updateUser } = createAlertFixtures(server);
+const { saveCheckIn, listAlerts } = createAlertFixtures(server);
 const TODAY = '2027-01-11';
 let program;
 
@@ -33,7 +33,7 @@ describe('GET /members', () => {
     });
 
     it.each(['invited', 'deactivated'])('omits a member who is %s', async (status) => {
-        await updateUser(program.member, { status });
+        await server.updateUser(program.member, { status });
         expect(await listNames()).toEqual(['Sam Kowalski']);
     });
 
@@ -128,7 +128,7 @@ describe('GET /members', () => {
 
 describe('GET /members/{memberId}', () => {
     it('returns a deactivated member', async () => {
-        await updateUser(program.member, { status: 'deactivated' });
+        await server.updateUser(program.member, { status: 'deactivated' });
         const { body } = await server.as(program.coach).get(`/members/${program.member.id}`);
         expect(body).toMatchObject({ status: 'deactivated', daysSober: null, lastCheckInAt: null });
     });

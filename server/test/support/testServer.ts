@@ -17,11 +17,11 @@ export const START_TIME = '2027-01-11T15:00:00.000Z';
 
 const BLOCKED_CONNECTION_TIMEOUT_MS = 10_000;
 
-async function countBlockedConnections({ ownerPool }) {
+async function hasBlockedConnection({ ownerPool }) {
     const { rowCount } = await ownerPool.query(
         "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
     );
-    return rowCount;
+    return rowCount > 0;
 }
 
 /**
@@ -85,12 +85,9 @@ export async function startTestServer(dependencyOverrides = {}) {
                 .set(values)
                 .where('id', '=', user.id)
                 .execute(),
-        /** Resolves once connectionCount connections to this database are waiting for a lock. */
-        waitForBlockedConnections: (connectionCount = 1) =>
-            vi.waitUntil(
-                async () => (await countBlockedConnections(dependencies)) >= connectionCount,
-                BLOCKED_CONNECTION_TIMEOUT_MS,
-            ),
+        /** Resolves once a connection to this database is waiting for a lock. */
+        waitForBlockedConnection: () =>
+            vi.waitUntil(() => hasBlockedConnection(dependencies), BLOCKED_CONNECTION_TIMEOUT_MS),
         runQueuedJobs: () => runQueuedJobs(dependencies),
         runScheduledJob: (jobName) => runScheduledJob(dependencies, jobName),
     };

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
+import { MINUTE_MS } from '../../utils/durations.ts';
 import { getLocalDate } from '../../utils/timezones.ts';
 import type { CheckIn } from '../checkIns/schemas.ts';
 
@@ -7,7 +8,7 @@ import type { CheckIn } from '../checkIns/schemas.ts';
 const MIN_HIGH_CRAVING = 8;
 const MAX_LOW_MOOD = 2;
 /** Exceeds a request's longest duration plus the clock difference between two instances. */
-const MIDNIGHT_MARGIN_MS = 5 * 60_000;
+const MIDNIGHT_MARGIN_MS = 5 * MINUTE_MS;
 
 function canAffectAlerts({ caller, now }: SessionContext, checkIn: CheckIn): boolean {
     if (checkIn.craving >= MIN_HIGH_CRAVING) {

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import type { Job } from '../../jobs/job.ts';
+import { DAY_MS } from '../../utils/durations.ts';
 import { getLocalDate } from '../../utils/timezones.ts';
-
-const DAY_MS = 86_400_000;
 
 function getPreviousDate(date: string): string {
     return new Date(Date.parse(date) - DAY_MS).toISOString().slice(0, 10);

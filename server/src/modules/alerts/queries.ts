@@ -4,7 +4,12 @@ import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generatedTypes.ts';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
 import { idSchema, instantSchema } from '../../http/fields.ts';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import {
+    createPage,
+    decodeCursor,
+    instantSortKeySchema,
+    type Page,
+} from '../../http/pagination.ts';
 import { createNotFoundError } from '../../http/problem.ts';
 import {
     alertTypeSchema,
@@ -19,7 +24,6 @@ const isUnresolved = sql<boolean>`alerts.status <> 'resolved'`;
 const isResolved = sql<boolean>`alerts.status = 'resolved'`;
 
 const unresolvedSortKeySchema = z.tuple([alertTypeSchema, instantSchema, idSchema]);
-const resolvedSortKeySchema = z.tuple([instantSchema, idSchema]);
 
 function selectDisplayName<Name>(userIdColumn: string): RawBuilder<Name> {
     return sql<Name>`(SELECT display_name FROM users WHERE users.id = ${sql.ref(userIdColumn)})`;
@@ -87,7 +91,7 @@ async function listResolvedAlerts(
     { db, caller }: SessionContext,
     { cursor, limit }: AlertListQuery,
 ): Promise<Page<Alert>> {
-    const sortKey = decodeCursor(cursor, resolvedSortKeySchema);
+    const sortKey = decodeCursor(cursor, instantSortKeySchema);
     let query = selectAlerts(db)
         .where('orgId', '=', caller.orgId)
         .where(isResolved)

@@ -1,19 +1,4 @@
-import { createPageSchema } from '../../http/pagination.ts';
-import { ADMIN_ROLES } from '../../http/roles.ts';
-import { defineRoute } from '../../http/route.ts';
 import type { FeatureModule } from '../featureModule.ts';
-import { listAuditEntries } from './queries.ts';
-import { auditEntrySchema, auditLogQuerySchema } from './schemas.ts';
+import { listAuditLogRoute } from './routes.ts';
 
-const listAuditLog = defineRoute({
-    operationId: 'listAuditLog',
-    summary: "List administrators' changes and staff reads of member data, newest first",
-    method: 'get',
-    path: '/audit-log',
-    roles: ADMIN_ROLES,
-    query: auditLogQuerySchema,
-    response: createPageSchema(auditEntrySchema),
-    handler: (context) => listAuditEntries(context, context.query),
-});
-
-export const auditModule: FeatureModule = { routes: [listAuditLog] };
+export const auditModule: FeatureModule = { routes: [listAuditLogRoute] };

@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
-import { idSchema, instantSchema } from '../../http/fields.ts';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import {
+    createPage,
+    decodeCursor,
+    instantSortKeySchema,
+    type Page,
+} from '../../http/pagination.ts';
 import type { AuditEntry, AuditLogQuery } from './schemas.ts';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 const SOURCES = {
     change: sql`
@@ -23,7 +24,7 @@ export async function listAuditEntries(
     { db, caller }: SessionContext,
     { kind, cursor, limit }: AuditLogQuery,
 ): Promise<Page<AuditEntry>> {
-    const sortKey = decodeCursor(cursor, sortKeySchema);
+    const sortKey = decodeCursor(cursor, instantSortKeySchema);
     const cursorFilter = sortKey ? sql`AND (created_at, id) < (${sql.join(sortKey)})` : sql``;
     // Each source is limited before the union, so that it reads one page of its index.
     const pages = (kind ? [SOURCES[kind]] : Object.values(SOURCES)).map(

@@ -4,9 +4,11 @@ import { pageQuerySchema } from '../../http/pagination.ts';
 import { roleSchema } from '../me/schemas.ts';
 import { AUDIT_ACTIONS } from './auditEvents.ts';
 
+export const accessResourceSchema = z.enum(['check_ins', 'goals', 'plan', 'place', 'messages']);
+
 const auditDetailsSchema = z
     .looseObject({
-        resource: z.enum(['check_ins', 'goals', 'plan', 'place', 'messages']),
+        resource: accessResourceSchema,
         role: roleSchema,
         houseName: z.string().nullable(),
         previousHouseName: z.string().nullable(),

@@ -1,15 +1,14 @@
 import type { Job } from '../../jobs/job.ts';
+import { DAY_MS, HOUR_MS } from '../../utils/durations.ts';
 import { createToken } from '../../utils/tokens.ts';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const RESET_LIFETIME_MS = HOUR_MS;
 // The same period as in authenticate_session.
 const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
 // An old link is explained as expired or used for this long, and as unknown afterwards.
 const INVITE_TOKEN_RETENTION_MS = 90 * DAY_MS;
 
-export const sendPasswordResetMail: Job<{ userId: string }> = {
+export const sendPasswordResetMailJob: Job<{ userId: string }> = {
     name: 'send_password_reset_mail',
     async run({ userId }, { ownerDb, mailer, clock, publicUrl }) {
         const { token, tokenHash } = createToken();
@@ -46,7 +45,7 @@ export const sendPasswordResetMail: Job<{ userId: string }> = {
     },
 };
 
-export const deleteExpiredAuthRecords: Job = {
+export const deleteExpiredAuthRecordsJob: Job = {
     name: 'delete_expired_auth_records',
     schedule: '17 * * * *',
     async run(_payload, { ownerDb, clock }) {

@@ -77,7 +77,7 @@ function selectAccount(matches: Account[]): Account {
     return activeAccounts[0];
 }
 
-export const logIn = definePublicRoute({
+export const logInRoute = definePublicRoute({
     operationId: 'logIn',
     summary: 'Create a session from an email and a password',
     method: 'post',
@@ -112,7 +112,7 @@ export const logIn = definePublicRoute({
     },
 });
 
-export const logOut = defineRoute({
+export const logOutRoute = defineRoute({
     operationId: 'logOut',
     summary: "Revoke the caller's session",
     method: 'post',

@@ -1,16 +1,22 @@
 import { createAppLinkRouter } from '../../http/pages.ts';
 import type { FeatureModule } from '../featureModule.ts';
-import { deleteExpiredAuthRecords, sendPasswordResetMail } from './jobs.ts';
-import { logIn, logOut } from './loginRoutes.ts';
+import { deleteExpiredAuthRecordsJob, sendPasswordResetMailJob } from './jobs.ts';
+import { logInRoute, logOutRoute } from './loginRoutes.ts';
 import {
-    completePasswordReset,
-    lookUpPasswordReset,
-    requestPasswordReset,
+    completePasswordResetRoute,
+    lookUpPasswordResetRoute,
+    requestPasswordResetRoute,
 } from './passwordResetRoutes.ts';
 
 export const authModule: FeatureModule = {
-    routes: [logIn, logOut, requestPasswordReset, lookUpPasswordReset, completePasswordReset],
-    jobs: [sendPasswordResetMail, deleteExpiredAuthRecords],
+    routes: [
+        logInRoute,
+        logOutRoute,
+        requestPasswordResetRoute,
+        lookUpPasswordResetRoute,
+        completePasswordResetRoute,
+    ],
+    jobs: [sendPasswordResetMailJob, deleteExpiredAuthRecordsJob],
     pageRouter: createAppLinkRouter({
         path: 'reset-password',
         title: 'Reset your password',

@@ -7,7 +7,7 @@ import { definePublicRoute } from '../../http/route.ts';
 import { hashPassword } from '../../utils/passwords.ts';
 import { hashToken } from '../../utils/tokens.ts';
 import { getUser } from '../me/queries.ts';
-import { sendPasswordResetMail } from './jobs.ts';
+import { sendPasswordResetMailJob } from './jobs.ts';
 import { countAttempt, getAddressSubject, resetCounter } from './rateLimits.ts';
 import { linkTokenSchema, newPasswordSchema, sessionSchema } from './schemas.ts';
 import { createSession } from './sessions.ts';
@@ -30,7 +30,7 @@ function getResetAccount(
         );
 }
 
-export const requestPasswordReset = definePublicRoute({
+export const requestPasswordResetRoute = definePublicRoute({
     operationId: 'requestPasswordReset',
     summary: 'Email a reset link for each account of an email; the answer is the same without one',
     method: 'post',
@@ -43,12 +43,12 @@ export const requestPasswordReset = definePublicRoute({
         ]);
         // One statement with or without an account, and no mail inside the request.
         await sql`
-            SELECT enqueue_job(${sendPasswordResetMail.name}, json_build_object('userId', id))
+            SELECT enqueue_job(${sendPasswordResetMailJob.name}, json_build_object('userId', id))
             FROM users WHERE email = ${body.email} AND status = 'active'`.execute(ownerDb);
     },
 });
 
-export const lookUpPasswordReset = definePublicRoute({
+export const lookUpPasswordResetRoute = definePublicRoute({
     operationId: 'lookUpPasswordReset',
     summary: 'Name the account of a reset token, without using it',
     method: 'post',
@@ -63,7 +63,7 @@ export const lookUpPasswordReset = definePublicRoute({
     },
 });
 
-export const completePasswordReset = definePublicRoute({
+export const completePasswordResetRoute = definePublicRoute({
     operationId: 'completePasswordReset',
     summary: 'Set a new password, revoke every session, and create a new one',
     method: 'post',

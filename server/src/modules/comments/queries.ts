@@ -1,14 +1,15 @@
 import type { SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generatedTypes.ts';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
-import { idSchema, instantSchema } from '../../http/fields.ts';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import {
+    createPage,
+    decodeCursor,
+    instantSortKeySchema,
+    type Page,
+} from '../../http/pagination.ts';
 import { createNotFoundError } from '../../http/problem.ts';
 import type { CheckInComment, CommentKey, CommentListQuery } from './schemas.ts';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 function selectComments(
     db: Database,
@@ -36,7 +37,7 @@ export async function listComments(
     memberId: string,
     { checkInId, cursor, limit }: CommentListQuery,
 ): Promise<Page<CheckInComment>> {
-    const sortKey = decodeCursor(cursor, sortKeySchema);
+    const sortKey = decodeCursor(cursor, instantSortKeySchema);
     let query = selectComments(db, memberId)
         .orderBy('createdAt', 'desc')
         .orderBy('id', 'desc')

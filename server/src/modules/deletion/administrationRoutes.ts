@@ -30,7 +30,7 @@ async function lockRequest(context: SessionContext, requestId: string): Promise<
         .executeTakeFirstOrThrow(createNotFoundError);
 }
 
-export const listDeletionRequests = defineRoute({
+export const listDeletionRequestsRoute = defineRoute({
     operationId: 'listDeletionRequests',
     summary: "List the organization's pending deletion requests",
     method: 'get',
@@ -41,7 +41,7 @@ export const listDeletionRequests = defineRoute({
     handler: (context) => listPendingRequests(context, context.query),
 });
 
-export const openDeletionRequest = defineRoute({
+export const openDeletionRequestRoute = defineRoute({
     operationId: 'openDeletionRequest',
     summary: 'Open a deletion request for a deactivated user, who is emailed a link to cancel it',
     method: 'post',
@@ -72,7 +72,7 @@ export const openDeletionRequest = defineRoute({
     },
 });
 
-export const completeDeletionRequest = defineRoute({
+export const completeDeletionRequestRoute = defineRoute({
     operationId: 'completeDeletionRequest',
     summary: 'Start the erasure that a user requested, without the waiting period',
     method: 'post',
@@ -109,7 +109,7 @@ export const completeDeletionRequest = defineRoute({
     },
 });
 
-export const withdrawDeletionRequest = defineRoute({
+export const withdrawDeletionRequestRoute = defineRoute({
     operationId: 'withdrawDeletionRequest',
     summary: 'Withdraw a deletion request that an administrator opened',
     method: 'delete',

@@ -1,29 +1,29 @@
 import type { FeatureModule } from '../featureModule.ts';
 import {
-    completeDeletionRequest,
-    listDeletionRequests,
-    openDeletionRequest,
-    withdrawDeletionRequest,
+    completeDeletionRequestRoute,
+    listDeletionRequestsRoute,
+    openDeletionRequestRoute,
+    withdrawDeletionRequestRoute,
 } from './administrationRoutes.ts';
 import { cancelPageRouter } from './cancelPage.ts';
 import { enqueueDueErasuresJob, eraseAccountJob, sendDeletionMailJob } from './jobs.ts';
 import {
-    cancelDeletionByLink,
-    cancelOwnDeletion,
-    getOwnDeletionRequest,
-    requestOwnDeletion,
+    cancelDeletionByLinkRoute,
+    cancelOwnDeletionRoute,
+    getOwnDeletionRequestRoute,
+    requestOwnDeletionRoute,
 } from './userRoutes.ts';
 
 export const deletionModule: FeatureModule = {
     routes: [
-        getOwnDeletionRequest,
-        requestOwnDeletion,
-        cancelOwnDeletion,
-        cancelDeletionByLink,
-        listDeletionRequests,
-        openDeletionRequest,
-        completeDeletionRequest,
-        withdrawDeletionRequest,
+        getOwnDeletionRequestRoute,
+        requestOwnDeletionRoute,
+        cancelOwnDeletionRoute,
+        cancelDeletionByLinkRoute,
+        listDeletionRequestsRoute,
+        openDeletionRequestRoute,
+        completeDeletionRequestRoute,
+        withdrawDeletionRequestRoute,
     ],
     jobs: [eraseAccountJob, enqueueDueErasuresJob, sendDeletionMailJob],
     pageRouter: cancelPageRouter,

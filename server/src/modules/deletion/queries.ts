@@ -1,17 +1,13 @@
 import { addHours } from 'date-fns/addHours';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generatedTypes.ts';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
-import { idSchema, instantSchema } from '../../http/fields.ts';
-import { createPage, decodeCursor } from '../../http/pagination.ts';
+import { createPage, decodeCursor, instantSortKeySchema } from '../../http/pagination.ts';
 import { ProblemError } from '../../http/problem.ts';
 import type { DeletionRequest, DeletionRequestPage, DeletionRequestQuery } from './schemas.ts';
 
 const WAITING_PERIOD_HOURS = 30 * 24;
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 /** The join leaves out the completed requests, whose users no longer exist. */
 export function selectPendingRequests(
@@ -37,7 +33,7 @@ export async function listPendingRequests(
     { db, caller }: SessionContext,
     { userId, cursor, limit }: DeletionRequestQuery,
 ): Promise<DeletionRequestPage> {
-    const sortKey = decodeCursor(cursor, sortKeySchema);
+    const sortKey = decodeCursor(cursor, instantSortKeySchema);
     let query = selectPendingRequests(db)
         .where('deletionRequests.orgId', '=', caller.orgId)
         .where('deletionRequests.status', '=', 'requested');

@@ -8,7 +8,7 @@ import { linkTokenSchema, passwordSchema } from '../auth/schemas.ts';
 import { createRequest, requireRemainingAdmin, selectPendingRequests } from './queries.ts';
 import { deletionRequestSchema } from './schemas.ts';
 
-export const getOwnDeletionRequest = defineRoute({
+export const getOwnDeletionRequestRoute = defineRoute({
     operationId: 'getOwnDeletionRequest',
     summary: "Get the caller's pending deletion request",
     method: 'get',
@@ -23,7 +23,7 @@ export const getOwnDeletionRequest = defineRoute({
     },
 });
 
-export const requestOwnDeletion = defineRoute({
+export const requestOwnDeletionRoute = defineRoute({
     operationId: 'requestOwnDeletion',
     summary: "Request the deletion of the caller's account in 30 days",
     method: 'post',
@@ -41,7 +41,7 @@ export const requestOwnDeletion = defineRoute({
     },
 });
 
-export const cancelOwnDeletion = defineRoute({
+export const cancelOwnDeletionRoute = defineRoute({
     operationId: 'cancelOwnDeletion',
     summary: "Cancel the caller's deletion request",
     method: 'delete',
@@ -58,7 +58,7 @@ export const cancelOwnDeletion = defineRoute({
     },
 });
 
-export const cancelDeletionByLink = definePublicRoute({
+export const cancelDeletionByLinkRoute = definePublicRoute({
     operationId: 'cancelDeletionByLink',
     summary: 'Cancel a deletion request with the token of its emailed link',
     method: 'post',

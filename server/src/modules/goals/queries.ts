@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generatedTypes.ts';
 import { idSchema, instantSchema } from '../../http/fields.ts';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import { createPage, decodeCursor, type Page, type PageQuery } from '../../http/pagination.ts';
 import { createNotFoundError } from '../../http/problem.ts';
 import type { Goal, GoalKey } from './schemas.ts';
 
@@ -46,7 +46,7 @@ function selectGoals(db: Database, memberId: string): SelectQueryBuilder<DB, 'go
 export async function listGoals(
     db: Database,
     memberId: string,
-    { cursor, limit }: { cursor?: string; limit: number },
+    { cursor, limit }: PageQuery,
 ): Promise<Page<Goal>> {
     const sortKey = decodeCursor(cursor, sortKeySchema);
     let query = selectGoals(db, memberId)

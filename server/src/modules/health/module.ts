@@ -1,18 +1,4 @@
-import { sql } from 'kysely';
-import { z } from 'zod';
-import { definePublicRoute } from '../../http/route.ts';
 import type { FeatureModule } from '../featureModule.ts';
+import { getHealthRoute } from './routes.ts';
 
-const getHealth = definePublicRoute({
-    operationId: 'getHealth',
-    summary: 'Answer 200 when the database answers',
-    method: 'get',
-    path: '/health',
-    response: z.object({ status: z.literal('ok') }),
-    async handler({ dependencies }) {
-        await sql`SELECT 1`.execute(dependencies.ownerDb);
-        return { status: 'ok' as const };
-    },
-});
-
-export const healthModule: FeatureModule = { routes: [getHealth] };
+export const healthModule: FeatureModule = { routes: [getHealthRoute] };

@@ -55,7 +55,7 @@ async function lockOpenInvite(
     return invite;
 }
 
-export const lookUpInvite = definePublicRoute({
+export const lookUpInviteRoute = definePublicRoute({
     operationId: 'lookUpInvite',
     summary: 'Describe the invite of a token, without using it',
     method: 'post',
@@ -73,7 +73,7 @@ export const lookUpInvite = definePublicRoute({
     },
 });
 
-export const acceptInvite = definePublicRoute({
+export const acceptInviteRoute = definePublicRoute({
     operationId: 'acceptInvite',
     summary: 'Activate the invited account, and create its first session',
     method: 'post',

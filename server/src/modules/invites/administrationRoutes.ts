@@ -30,7 +30,7 @@ async function lockInvitedUser(db: Database, inviteId: string): Promise<InvitedU
     return user;
 }
 
-export const createInvite = defineRoute({
+export const createInviteRoute = defineRoute({
     operationId: 'createInvite',
     summary: 'Invite a person by email, replacing any earlier invite of theirs',
     method: 'post',
@@ -59,7 +59,7 @@ export const createInvite = defineRoute({
     },
 });
 
-export const resendInvite = defineRoute({
+export const resendInviteRoute = defineRoute({
     operationId: 'resendInvite',
     summary: "Revoke a person's earlier links and send a new invite",
     method: 'post',
@@ -77,7 +77,7 @@ export const resendInvite = defineRoute({
     },
 });
 
-export const revokeInvite = defineRoute({
+export const revokeInviteRoute = defineRoute({
     operationId: 'revokeInvite',
     summary: "Revoke every link of the invite's person",
     method: 'post',

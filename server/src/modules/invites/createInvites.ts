@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { MAX_NAME_LENGTH } from '../../http/fields.ts';
 import { createEmailTakenError } from '../auth/errors.ts';
 import { issueInvites, type InvitedUser } from './issueInvites.ts';
 import { enqueueInviteMails } from './jobs.ts';
 import type { Invite, Invitee } from './schemas.ts';
-
-const MAX_NAME_LENGTH = 120;
 
 /** Stands in for the displayName of a person who was invited without one. */
 export function getDefaultDisplayName(email: string): string {

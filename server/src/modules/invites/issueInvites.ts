@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../db/database.ts';
+import { DAY_MS } from '../../utils/durations.ts';
 import { createToken } from '../../utils/tokens.ts';
 import type { Invite } from './schemas.ts';
 
 export const INVITE_LIFETIME_DAYS = 7;
-const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * 86_400_000;
+const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;
 
 export const INVITED_USER_COLUMNS = [
     'users.id as userId',

@@ -8,7 +8,7 @@ import { createInviteLink, INVITE_LIFETIME_DAYS } from './issueInvites.ts';
 // SMTP timeout, and a support alert's push must not wait for them.
 const MAIL_PRIORITY = 2;
 
-export const sendInviteMail: Job<{ inviteId: string }> = {
+export const sendInviteMailJob: Job<{ inviteId: string }> = {
     name: 'send_invite_mail',
     async run({ inviteId }, { ownerDb, mailer, clock, publicUrl }) {
         const invite = await ownerDb
@@ -41,6 +41,6 @@ export const sendInviteMail: Job<{ inviteId: string }> = {
 /** Enqueues one mail job for each of inviteIds, in one statement. */
 export async function enqueueInviteMails(db: Database, inviteIds: string[]): Promise<void> {
     await sql`
-        SELECT enqueue_job(${sendInviteMail.name}, json_build_object('inviteId', id), ${MAIL_PRIORITY})
+        SELECT enqueue_job(${sendInviteMailJob.name}, json_build_object('inviteId', id), ${MAIL_PRIORITY})
         FROM unnest(${inviteIds}::uuid[]) AS id`.execute(db);
 }

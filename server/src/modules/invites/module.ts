@@ -1,12 +1,18 @@
 import { createAppLinkRouter } from '../../http/pages.ts';
 import type { FeatureModule } from '../featureModule.ts';
-import { acceptInvite, lookUpInvite } from './acceptanceRoutes.ts';
-import { createInvite, resendInvite, revokeInvite } from './administrationRoutes.ts';
-import { sendInviteMail } from './jobs.ts';
+import { acceptInviteRoute, lookUpInviteRoute } from './acceptanceRoutes.ts';
+import { createInviteRoute, resendInviteRoute, revokeInviteRoute } from './administrationRoutes.ts';
+import { sendInviteMailJob } from './jobs.ts';
 
 export const invitesModule: FeatureModule = {
-    routes: [createInvite, resendInvite, revokeInvite, lookUpInvite, acceptInvite],
-    jobs: [sendInviteMail],
+    routes: [
+        createInviteRoute,
+        resendInviteRoute,
+        revokeInviteRoute,
+        lookUpInviteRoute,
+        acceptInviteRoute,
+    ],
+    jobs: [sendInviteMailJob],
     pageRouter: createAppLinkRouter({
         path: 'invite',
         title: 'You’re invited',

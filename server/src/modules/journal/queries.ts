@@ -1,8 +1,13 @@
 import { sql, type RawBuilder } from 'kysely';
-import { z } from 'zod';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
-import { assertNoClockSkew, idSchema, instantSchema } from '../../http/fields.ts';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import { assertNoClockSkew } from '../../http/fields.ts';
+import {
+    createPage,
+    decodeCursor,
+    instantSortKeySchema,
+    type Page,
+    type PageQuery,
+} from '../../http/pagination.ts';
 import { createNotFoundError } from '../../http/problem.ts';
 import { assertNotDeletedBefore } from '../../http/tombstones.ts';
 import type { JournalRecord } from './schemas.ts';
@@ -16,9 +21,7 @@ interface Collection<TextField extends string> {
 export const JOURNAL_ENTRIES: Collection<'body'> = { table: 'journalEntries', textField: 'body' };
 export const GRATITUDE_ITEMS: Collection<'text'> = { table: 'gratitudeItems', textField: 'text' };
 
-interface ListOptions {
-    cursor?: string;
-    limit: number;
+interface ListOptions extends PageQuery {
     searchText?: string;
 }
 
@@ -28,8 +31,6 @@ interface RecordInput {
     createdAt: string;
     updatedAt: string;
 }
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 async function selectRecords<TextField extends string>(
     { db, caller }: SessionContext,
@@ -67,7 +68,7 @@ export async function listRecords<TextField extends string>(
     collection: Collection<TextField>,
     { cursor, limit, searchText }: ListOptions,
 ): Promise<Page<JournalRecord<TextField>>> {
-    const sortKey = decodeCursor(cursor, sortKeySchema);
+    const sortKey = decodeCursor(cursor, instantSortKeySchema);
     const conditions = [sql`deleted_at IS NULL`];
     if (sortKey) {
         conditions.push(sql`(created_at, id) < (${sql.join(sortKey)})`);

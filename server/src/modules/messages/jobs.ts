@@ -5,8 +5,7 @@ import type { Job } from '../../jobs/job.ts';
 interface UnreadMessage {
     recipientId: string;
     messageId: string;
-    /** Null for the member's own message. */
-    staffSenderId: string | null;
+    senderId: string;
 }
 
 /**
@@ -20,7 +19,7 @@ async function listUnnotifiedMessages(db: Database, memberId: string): Promise<U
         LEFT JOIN conversation_reads reads
             ON reads.member_id = ${memberId} AND reads.reader_id = recipient_id
         CROSS JOIN LATERAL (
-            SELECT id AS message_id, nullif(sender_id, member_id) AS staff_sender_id FROM messages
+            SELECT id AS message_id, sender_id FROM messages
             WHERE member_id = ${memberId}
                 AND sequence > coalesce(reads.last_read_sequence, 0)
                 AND (sender_id = member_id) <> (recipient_id = member_id)
@@ -31,24 +30,6 @@ async function listUnnotifiedMessages(db: Database, memberId: string): Promise<U
             WHERE user_id = recipient_id AND member_id = ${memberId} AND subject_id = message_id
         )`.execute(db);
     return rows;
-}
-
-/** Replaces the recipient's earlier notification, so that the bell lists a conversation once. */
-async function replaceNotification(
-    db: Database,
-    memberId: string,
-    { recipientId, messageId, staffSenderId }: UnreadMessage,
-    now: Date,
-): Promise<void> {
-    const isAboutConversation = sql`user_id = ${recipientId} AND kind = 'message' AND member_id = ${memberId}`;
-    await sql`DELETE FROM notifications WHERE ${isAboutConversation}`.execute(db);
-    await sql`SELECT create_notifications(${[recipientId]}, 'message', ${memberId}, ${messageId}, ${now})`.execute(
-        db,
-    );
-    // create_notifications takes the caller as the actor, and a job has none.
-    await sql`UPDATE notifications SET actor_id = ${staffSenderId} WHERE ${isAboutConversation}`.execute(
-        db,
-    );
 }
 
 /** The SQL function schedule_message_notifications enqueues this job. */
@@ -63,8 +44,12 @@ export const notifyUnreadMessagesJob: Job<{ memberId: string }> = {
                 .where('memberId', '=', memberId)
                 .forNoKeyUpdate()
                 .execute();
-            for (const message of await listUnnotifiedMessages(db, memberId)) {
-                await replaceNotification(db, memberId, message, clock.now());
+            const messages = await listUnnotifiedMessages(db, memberId);
+            for (const { recipientId, messageId, senderId } of messages) {
+                await sql`
+                    SELECT create_notifications(
+                        ${[recipientId]}, 'message', ${memberId}, ${messageId}, ${clock.now()}, ${senderId}
+                    )`.execute(db);
             }
         });
     },

@@ -42,7 +42,7 @@ function selectUnreadMessages(readerId: string): RawBuilder<unknown> {
 }
 
 /** Only chooses the cheapest index for the caller; the policies decide which rows are visible. */
-function narrowConversations({ role, userId, orgId }: Caller): RawBuilder<unknown> {
+function createConversationFilter({ role, userId, orgId }: Caller): RawBuilder<unknown> {
     switch (role) {
         case 'member':
             return sql`conversations.member_id = ${userId}`;
@@ -60,7 +60,7 @@ export async function countUnreadMessages({ db, caller }: SessionContext): Promi
             LEFT JOIN conversation_reads reads
                 ON reads.member_id = conversations.member_id AND reads.reader_id = ${caller.userId}
             CROSS JOIN LATERAL (${selectUnreadMessages(caller.userId)}) unread_messages
-            WHERE ${narrowConversations(caller)}
+            WHERE ${createConversationFilter(caller)}
                 AND conversations.last_sequence > coalesce(reads.last_read_sequence, 0)
             LIMIT ${sql.lit(MAX_UNREAD_COUNT)}
         ) counted_messages`.execute(db);
@@ -89,7 +89,7 @@ export async function listConversations(
             (SELECT count(*) FROM (${selectUnreadMessages(caller.userId)}) counted) AS unread_count
         FROM (
             SELECT * FROM conversations
-            WHERE ${narrowConversations(caller)} AND last_sequence > 0 AND ${isAfterCursor}
+            WHERE ${createConversationFilter(caller)} AND last_sequence > 0 AND ${isAfterCursor}
             ORDER BY last_message_at DESC, id DESC
             LIMIT ${rowCount}
         ) conversations

@@ -1,13 +1,14 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, memberParamsSchema } from '../../http/fields.ts';
+import { memberParamsSchema } from '../../http/fields.ts';
 import {
     createPage,
     createPageSchema,
     decodeCursor,
+    instantSortKeySchema,
     pageQuerySchema,
 } from '../../http/pagination.ts';
 import { ALL_ROLES, STAFF_ROLES } from '../../http/roles.ts';
-import { defineRoute, type Route } from '../../http/route.ts';
+import { defineRoute } from '../../http/route.ts';
 import { requireVisibleMember } from '../audit/memberAccess.ts';
 import { markMessagesRead } from './markMessagesRead.ts';
 import {
@@ -20,9 +21,8 @@ import { conversationSchema, messageSchema, sequenceSchema, unreadCountSchema } 
 
 const sequenceParameterSchema = z.coerce.number().int().min(0).max(2_147_483_647).optional();
 const messageSortKeySchema = z.tuple([sequenceSchema]);
-const conversationSortKeySchema = z.tuple([instantSchema, idSchema]);
 
-const listMessagesRoute = defineRoute({
+export const listMessagesRoute = defineRoute({
     operationId: 'listMessages',
     summary: "List a member's conversation: newest first, or oldest first with `after`",
     method: 'get',
@@ -54,7 +54,7 @@ const listMessagesRoute = defineRoute({
     },
 });
 
-const markMessagesReadRoute = defineRoute({
+export const markMessagesReadRoute = defineRoute({
     operationId: 'markMessagesRead',
     summary: 'Mark the messages up to a sequence as read by the caller',
     method: 'put',
@@ -68,7 +68,7 @@ const markMessagesReadRoute = defineRoute({
     },
 });
 
-const listConversationsRoute = defineRoute({
+export const listConversationsRoute = defineRoute({
     operationId: 'listConversations',
     summary: "List the conversations in the caller's scope, by newest message",
     method: 'get',
@@ -78,7 +78,7 @@ const listConversationsRoute = defineRoute({
     response: createPageSchema(conversationSchema),
     async handler(context) {
         const { cursor, limit } = context.query;
-        const sortKey = decodeCursor(cursor, conversationSortKeySchema);
+        const sortKey = decodeCursor(cursor, instantSortKeySchema);
         const rows = await listConversations(context, limit + 1, sortKey);
         const page = createPage(rows, limit, ({ lastMessageAt, id }) => [lastMessageAt, id]);
         await recordPreviewReads(context, page.items);
@@ -86,7 +86,7 @@ const listConversationsRoute = defineRoute({
     },
 });
 
-const getUnreadMessageCountRoute = defineRoute({
+export const getUnreadMessageCountRoute = defineRoute({
     operationId: 'getUnreadMessageCount',
     summary: "Count the caller's unread messages",
     method: 'get',
@@ -97,10 +97,3 @@ const getUnreadMessageCountRoute = defineRoute({
         return { unreadCount: await countUnreadMessages(context) };
     },
 });
-
-export const messageRoutes: Route[] = [
-    listMessagesRoute,
-    markMessagesReadRoute,
-    listConversationsRoute,
-    getUnreadMessageCountRoute,
-];

@@ -1,6 +1,13 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { DB } from '../../db/generatedTypes.ts';
+import {
+    createPage,
+    decodeCursor,
+    instantSortKeySchema,
+    type Page,
+    type PageQuery,
+} from '../../http/pagination.ts';
 import type { Notification, NotificationPrefs } from './schemas.ts';
 
 /** Equal to the column defaults of notification_prefs. */
@@ -55,4 +62,19 @@ export function selectNotifications(
                 .whereRef('users.id', '=', 'notifications.actorId')
                 .as('actorName'),
         ]);
+}
+
+export async function listNotifications(
+    db: Database,
+    { cursor, limit }: PageQuery,
+): Promise<Page<Notification>> {
+    const sortKey = decodeCursor(cursor, instantSortKeySchema);
+    let query = selectNotifications(db)
+        .orderBy('createdAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(limit + 1);
+    if (sortKey) {
+        query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...sortKey)));
+    }
+    return createPage(await query.execute(), limit, ({ createdAt, id }) => [createdAt, id]);
 }

@@ -1,21 +1,14 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../../http/fields.ts';
-import {
-    createPage,
-    createPageSchema,
-    decodeCursor,
-    pageQuerySchema,
-} from '../../http/pagination.ts';
+import { idSchema } from '../../http/fields.ts';
+import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { createNotFoundError } from '../../http/problem.ts';
 import { ALL_ROLES } from '../../http/roles.ts';
 import { defineRoute } from '../../http/route.ts';
-import { getPrefs, selectNotifications } from './queries.ts';
+import { getPrefs, listNotifications, selectNotifications } from './queries.ts';
 import { deviceTokenSchema, notificationPrefsSchema, notificationSchema } from './schemas.ts';
 
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
-
-const listNotifications = defineRoute({
+export const listNotificationsRoute = defineRoute({
     operationId: 'listNotifications',
     summary: "List the caller's notifications, newest first",
     method: 'get',
@@ -23,21 +16,10 @@ const listNotifications = defineRoute({
     roles: ALL_ROLES,
     query: pageQuerySchema,
     response: createPageSchema(notificationSchema),
-    async handler({ db, query: { cursor, limit } }) {
-        const sortKey = decodeCursor(cursor, sortKeySchema);
-        const rows = await selectNotifications(db)
-            .$if(sortKey !== undefined, (query) =>
-                query.where(sql<boolean>`(created_at, id) < (${sortKey?.[0]}, ${sortKey?.[1]})`),
-            )
-            .orderBy('createdAt', 'desc')
-            .orderBy('id', 'desc')
-            .limit(limit + 1)
-            .execute();
-        return createPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
-    },
+    handler: ({ db, query }) => listNotifications(db, query),
 });
 
-const getUnreadNotificationCount = defineRoute({
+export const getUnreadNotificationCountRoute = defineRoute({
     operationId: 'getUnreadNotificationCount',
     summary: "Count the caller's unread notifications",
     method: 'get',
@@ -52,7 +34,7 @@ const getUnreadNotificationCount = defineRoute({
             .executeTakeFirstOrThrow(),
 });
 
-const markNotificationRead = defineRoute({
+export const markNotificationReadRoute = defineRoute({
     operationId: 'markNotificationRead',
     summary: 'Mark a notification as read, and get it',
     method: 'post',
@@ -73,7 +55,7 @@ const markNotificationRead = defineRoute({
     },
 });
 
-const markAllNotificationsRead = defineRoute({
+export const markAllNotificationsReadRoute = defineRoute({
     operationId: 'markAllNotificationsRead',
     summary: "Mark all of the caller's notifications as read",
     method: 'post',
@@ -88,7 +70,7 @@ const markAllNotificationsRead = defineRoute({
     },
 });
 
-const getNotificationPrefs = defineRoute({
+export const getNotificationPrefsRoute = defineRoute({
     operationId: 'getNotificationPrefs',
     summary: "Get the caller's notification preferences",
     method: 'get',
@@ -98,7 +80,7 @@ const getNotificationPrefs = defineRoute({
     handler: ({ db, caller }) => getPrefs(db, caller.userId),
 });
 
-const updateNotificationPrefs = defineRoute({
+export const updateNotificationPrefsRoute = defineRoute({
     operationId: 'updateNotificationPrefs',
     summary: "Change any of the caller's notification preferences",
     method: 'patch',
@@ -118,7 +100,7 @@ const updateNotificationPrefs = defineRoute({
     },
 });
 
-const registerDeviceToken = defineRoute({
+export const registerDeviceTokenRoute = defineRoute({
     operationId: 'registerDeviceToken',
     summary: "Set the push token of the caller's session, taking it from any other session",
     method: 'put',
@@ -132,13 +114,3 @@ const registerDeviceToken = defineRoute({
         await dependencies.pushGateway.register(token, platform);
     },
 });
-
-export const notificationRoutes = [
-    listNotifications,
-    getUnreadNotificationCount,
-    markNotificationRead,
-    markAllNotificationsRead,
-    getNotificationPrefs,
-    updateNotificationPrefs,
-    registerDeviceToken,
-];

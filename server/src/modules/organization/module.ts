@@ -1,53 +1,10 @@
-import { createPageSchema } from '../../http/pagination.ts';
-import { ADMIN_ROLES } from '../../http/roles.ts';
-import { defineRoute } from '../../http/route.ts';
 import type { FeatureModule } from '../featureModule.ts';
-import { getOrganization } from '../me/queries.ts';
-import { organizationSchema } from '../me/schemas.ts';
-import { getOrganizationSummary, updateOrganization } from './queries.ts';
 import {
-    organizationChangesSchema,
-    organizationSummarySchema,
-    timezoneOptionSchema,
-} from './schemas.ts';
-import { listTimezoneOptions } from './timezoneOptions.ts';
-
-const patchOrganization = defineRoute({
-    operationId: 'updateOrganization',
-    summary: "Change any of the organization's settings",
-    method: 'patch',
-    path: '/organization',
-    roles: ADMIN_ROLES,
-    body: organizationChangesSchema,
-    response: organizationSchema,
-    async handler(context) {
-        await updateOrganization(context, context.body);
-        return getOrganization(context.db, context.caller.orgId, context.now);
-    },
-});
-
-const getSummary = defineRoute({
-    operationId: 'getOrganizationSummary',
-    summary: "Count the organization's houses and people",
-    method: 'get',
-    path: '/organization/summary',
-    roles: ADMIN_ROLES,
-    response: organizationSummarySchema,
-    handler: getOrganizationSummary,
-});
-
-const listTimezones = defineRoute({
-    operationId: 'listTimezones',
-    summary: 'List the time zones that an organization can use',
-    method: 'get',
-    path: '/timezones',
-    roles: ADMIN_ROLES,
-    response: createPageSchema(timezoneOptionSchema),
-    async handler({ db, now }) {
-        return { items: await listTimezoneOptions(db, now), nextCursor: null };
-    },
-});
+    getOrganizationSummaryRoute,
+    listTimezonesRoute,
+    updateOrganizationRoute,
+} from './routes.ts';
 
 export const organizationModule: FeatureModule = {
-    routes: [patchOrganization, getSummary, listTimezones],
+    routes: [updateOrganizationRoute, getOrganizationSummaryRoute, listTimezonesRoute],
 };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import type { DB, UserRole } from '../../db/generatedTypes.ts';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
-import { createTextSchema, idSchema } from '../../http/fields.ts';
+import { createTextSchema, idSchema, MAX_NAME_LENGTH } from '../../http/fields.ts';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
 import { createNotFoundError } from '../../http/problem.ts';
 import { selectUsers } from '../me/queries.ts';
@@ -11,7 +11,7 @@ import type { Coach, PeopleQuery, Person } from './schemas.ts';
 
 export const COACH_ROLES: readonly UserRole[] = ['coach', 'admin'];
 
-const sortKeySchema = z.tuple([createTextSchema(120), idSchema]);
+const sortKeySchema = z.tuple([createTextSchema(MAX_NAME_LENGTH), idSchema]);
 const foldedName = sql`fold_text(users.display_name)`;
 const coachedMemberCount = sql<number>`(
     SELECT count(*) FROM users members

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, instantSchema } from '../../http/fields.ts';
+import { createTextSchema, idSchema } from '../../http/fields.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
+import { inviteSchema } from '../invites/schemas.ts';
 import { roleSchema, userSchema, userStatusSchema } from '../me/schemas.ts';
 
 export const personSchema = z
@@ -10,11 +11,7 @@ export const personSchema = z
             .int()
             .meta({ description: 'Invited and active members whose coach this person is.' }),
         invite: z
-            .object({
-                id: idSchema,
-                status: z.enum(['pending', 'accepted', 'revoked', 'expired']),
-                expiresAt: instantSchema,
-            })
+            .object(inviteSchema.pick({ id: true, status: true, expiresAt: true }).shape)
             .nullable()
             .meta({ description: 'The latest invite.' }),
     })

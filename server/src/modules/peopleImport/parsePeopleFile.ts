@@ -6,6 +6,8 @@ export const MAX_FILE_BYTES = 1024 * 1024;
 const MAX_ROW_COUNT = 2_000;
 // Includes empty rows. Parsing blocks the event loop, and 1 MiB can hold a million of them.
 const MAX_RECORD_COUNT = 10_000;
+// Likewise, one row can hold a million cells. Those past this count are not read.
+const MAX_COLUMN_COUNT = 200;
 const HEADER_SEARCH_ROW_COUNT = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
 const CSV_OPTIONS: Options = {
@@ -59,7 +61,8 @@ function normalizeCell(cell: string): string {
 
 function parseRecords(text: string, options: Options): string[][] {
     try {
-        return parse(text, { ...CSV_OPTIONS, ...options });
+        const records = parse(text, { ...CSV_OPTIONS, ...options });
+        return records.map((cells) => cells.slice(0, MAX_COLUMN_COUNT));
     } catch (error) {
         if (!(error instanceof CsvError)) {
             throw error;

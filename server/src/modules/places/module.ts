@@ -1,8 +1,18 @@
 import type { FeatureModule } from '../featureModule.ts';
 import { endStalePlaceSessionsJob } from './jobs.ts';
-import { placeRoutes } from './routes.ts';
+import {
+    endPlaceSessionRoute,
+    getMemberPlaceRoute,
+    startPlaceSessionRoute,
+    updatePlaceFixRoute,
+} from './routes.ts';
 
 export const placesModule: FeatureModule = {
-    routes: placeRoutes,
+    routes: [
+        getMemberPlaceRoute,
+        startPlaceSessionRoute,
+        updatePlaceFixRoute,
+        endPlaceSessionRoute,
+    ],
     jobs: [endStalePlaceSessionsJob],
 };

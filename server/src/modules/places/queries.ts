@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
+import { DAY_MS, MINUTE_MS } from '../../utils/durations.ts';
 import type { PlaceStatus } from './schemas.ts';
 
-const STALE_TIMEOUT_MS = 30 * 60_000;
-const ENDED_SESSION_VISIBILITY_MS = 24 * 3_600_000;
+const STALE_TIMEOUT_MS = 30 * MINUTE_MS;
+const ENDED_SESSION_VISIBILITY_MS = DAY_MS;
 
 export const ERASED_COORDINATES = { lat: null, lng: null, accuracyM: null };
 

@@ -38,7 +38,7 @@ async function requirePlaceCheckInEnabled({ db, caller }: SessionContext): Promi
     }
 }
 
-const getMemberPlace = defineRoute({
+export const getMemberPlaceRoute = defineRoute({
     operationId: 'getMemberPlace',
     summary: "Get a member's open place session, or how the last one ended",
     method: 'get',
@@ -52,7 +52,7 @@ const getMemberPlace = defineRoute({
     },
 });
 
-const startPlaceSession = defineRoute({
+export const startPlaceSessionRoute = defineRoute({
     operationId: 'startPlaceSession',
     summary: 'Check in to a place. Repeating the request returns the same session',
     method: 'put',
@@ -96,7 +96,7 @@ const startPlaceSession = defineRoute({
     },
 });
 
-const updatePlaceFix = defineRoute({
+export const updatePlaceFixRoute = defineRoute({
     operationId: 'updatePlaceFix',
     summary: 'Replace the position of an open place session',
     method: 'put',
@@ -128,7 +128,7 @@ const updatePlaceFix = defineRoute({
     },
 });
 
-const endPlaceSession = defineRoute({
+export const endPlaceSessionRoute = defineRoute({
     operationId: 'endPlaceSession',
     summary: 'Check out of a place session. One that has already ended stays as it is',
     method: 'post',
@@ -151,5 +151,3 @@ const endPlaceSession = defineRoute({
         return getPlaceStatus(context, caller.userId);
     },
 });
-
-export const placeRoutes = [getMemberPlace, startPlaceSession, updatePlaceFix, endPlaceSession];

@@ -1,6 +1,10 @@
 import type { FeatureModule } from '../featureModule.ts';
-import { exportOwnData, listOwnAccessRecords, listOwnDataViewers } from './routes.ts';
+import {
+    exportOwnDataRoute,
+    listOwnAccessRecordsRoute,
+    listOwnDataViewersRoute,
+} from './routes.ts';
 
 export const privacyModule: FeatureModule = {
-    routes: [listOwnDataViewers, listOwnAccessRecords, exportOwnData],
+    routes: [listOwnDataViewersRoute, listOwnAccessRecordsRoute, exportOwnDataRoute],
 };

@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
-import { idSchema, instantSchema } from '../../http/fields.ts';
-import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
+import {
+    createPage,
+    decodeCursor,
+    instantSortKeySchema,
+    type Page,
+    type PageQuery,
+} from '../../http/pagination.ts';
 import type { AccessRecord, DataViewer } from './schemas.ts';
-
-const sortKeySchema = z.tuple([instantSchema, idSchema]);
 
 /** The inverse of the policy select_in_scope on users; dataAccess.test.ts compares the two. */
 export async function listDataViewers({ db, caller }: SessionContext): Promise<DataViewer[]> {
@@ -26,9 +28,9 @@ export async function listDataViewers({ db, caller }: SessionContext): Promise<D
 /** Lists staff reads of the caller's data, newest first. */
 export async function listAccessRecords(
     { db, caller }: SessionContext,
-    { cursor, limit }: { cursor?: string; limit: number },
+    { cursor, limit }: PageQuery,
 ): Promise<Page<AccessRecord>> {
-    const sortKey = decodeCursor(cursor, sortKeySchema);
+    const sortKey = decodeCursor(cursor, instantSortKeySchema);
     let query = db
         .selectFrom('accessRecords as record')
         .leftJoin('users', 'users.id', 'record.readerId')

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { fileSchema } from '../../http/fields.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { ALL_ROLES, MEMBER_ROLES } from '../../http/roles.ts';
 import { defineRoute } from '../../http/route.ts';
@@ -7,7 +7,7 @@ import { buildExport } from './export/buildExport.ts';
 import { listAccessRecords, listDataViewers } from './queries.ts';
 import { accessRecordSchema, dataViewerSchema } from './schemas.ts';
 
-export const listOwnDataViewers = defineRoute({
+export const listOwnDataViewersRoute = defineRoute({
     operationId: 'listOwnDataViewers',
     summary: "List the staff who can see the caller's data",
     method: 'get',
@@ -17,7 +17,7 @@ export const listOwnDataViewers = defineRoute({
     handler: async (context) => ({ items: await listDataViewers(context), nextCursor: null }),
 });
 
-export const listOwnAccessRecords = defineRoute({
+export const listOwnAccessRecordsRoute = defineRoute({
     operationId: 'listOwnAccessRecords',
     summary: "List staff reads of the caller's data, newest first",
     method: 'get',
@@ -28,13 +28,13 @@ export const listOwnAccessRecords = defineRoute({
     handler: (context) => listAccessRecords(context, context.query),
 });
 
-export const exportOwnData = defineRoute({
+export const exportOwnDataRoute = defineRoute({
     operationId: 'exportOwnData',
     summary: "Export the caller's data as one text file",
     method: 'get',
     path: '/me/export',
     roles: ALL_ROLES,
-    response: z.object({ fileName: z.string(), mimeType: z.string(), content: z.string() }),
+    response: fileSchema,
     handler: async (context) => ({
         fileName: `handrail-data-${getLocalDate(context.now, context.caller.timezone)}.txt`,
         mimeType: 'text/plain',

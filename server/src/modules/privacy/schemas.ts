@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from '../../http/fields.ts';
+import { accessResourceSchema } from '../audit/schemas.ts';
 import { roleSchema } from '../me/schemas.ts';
 
 export const dataViewerSchema = z
@@ -15,7 +16,7 @@ export const accessRecordSchema = z
     .object({
         id: idSchema,
         readerName: z.string().nullable().meta({ description: 'Null for an erased account.' }),
-        resource: z.enum(['check_ins', 'goals', 'plan', 'place', 'messages']),
+        resource: accessResourceSchema,
         createdAt: instantSchema,
     })
     .meta({ id: 'AccessRecord' });

@@ -1,12 +1,18 @@
 import type { FeatureModule } from '../featureModule.ts';
 import {
-    changeEmail,
-    changePassword,
-    confirmOwnPassword,
-    logOutOtherSessions,
-    updateProfile,
+    changeEmailRoute,
+    changePasswordRoute,
+    confirmPasswordRoute,
+    logOutOtherSessionsRoute,
+    updateProfileRoute,
 } from './routes.ts';
 
 export const profileModule: FeatureModule = {
-    routes: [updateProfile, changeEmail, changePassword, confirmOwnPassword, logOutOtherSessions],
+    routes: [
+        updateProfileRoute,
+        changeEmailRoute,
+        changePasswordRoute,
+        confirmPasswordRoute,
+        logOutOtherSessionsRoute,
+    ],
 };

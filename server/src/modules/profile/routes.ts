@@ -19,7 +19,7 @@ async function deleteOtherSessions({ db, caller }: SessionContext): Promise<void
         .execute();
 }
 
-export const updateProfile = defineRoute({
+export const updateProfileRoute = defineRoute({
     operationId: 'updateProfile',
     summary: "Change the caller's name",
     method: 'patch',
@@ -37,7 +37,7 @@ export const updateProfile = defineRoute({
     },
 });
 
-export const changeEmail = defineRoute({
+export const changeEmailRoute = defineRoute({
     operationId: 'changeEmail',
     summary: "Change the caller's email, which revokes their reset links",
     method: 'put',
@@ -62,7 +62,7 @@ export const changeEmail = defineRoute({
     },
 });
 
-export const changePassword = defineRoute({
+export const changePasswordRoute = defineRoute({
     operationId: 'changePassword',
     summary: "Change the caller's password, and revoke their other sessions and reset links",
     method: 'put',
@@ -81,7 +81,7 @@ export const changePassword = defineRoute({
     },
 });
 
-export const confirmOwnPassword = defineRoute({
+export const confirmPasswordRoute = defineRoute({
     operationId: 'confirmPassword',
     summary: "Check the caller's password, as the app does before it turns its lock on",
     method: 'post',
@@ -91,7 +91,7 @@ export const confirmOwnPassword = defineRoute({
     handler: (context) => confirmPassword(context, context.body.password),
 });
 
-export const logOutOtherSessions = defineRoute({
+export const logOutOtherSessionsRoute = defineRoute({
     operationId: 'logOutOtherSessions',
     summary: 'Revoke every session of the caller except this one',
     method: 'post',

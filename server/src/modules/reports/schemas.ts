@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { dateSchema, idSchema } from '../../http/fields.ts';
+import { DAY_MS } from '../../utils/durations.ts';
 
 const MAX_RANGE_DAYS = 366;
-const DAY_MS = 86_400_000;
 
 export const reportRangeSchema = z
     .object({ from: dateSchema, to: dateSchema })
