@@ -70,8 +70,8 @@ it('moves a resolved alert to the resolved list with its note', async () => {
 
 it("shows a colleague's resolution and keeps the typed note", async () => {
     const { houseManager } = await openResolveForm();
-    const [{ id }] = await server.query('SELECT id FROM alerts');
-    await server.request(houseManager, 'PATCH', `/alerts/${id}`, { status: 'resolved' });
+    const [alert] = await server.query<{ id: string }>('SELECT id FROM alerts');
+    await server.request(houseManager, 'PATCH', `/alerts/${alert!.id}`, { status: 'resolved' });
 
     await pressButton('Resolve alert');
 

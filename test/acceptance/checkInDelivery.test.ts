@@ -2,11 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { openWeeklyForm, submitCheckIn, waitForStoredCheckIns } from './support/checkInSteps';
 import { createDevice, launchApp, server } from './support/harness';
 import { pressButton } from './support/staffSteps';
+import type { TestDevice } from './support/TestDevice';
 
 const SENT_TEXT = /^Your care team has your check-in/;
 
 /** Records the device's check-in writes. The first `lostCount` reach the server but get no response. */
-function interceptWrites({ services }, lostCount = 0) {
+function interceptWrites({ services }: TestDevice, lostCount = 0) {
     const sendRequest = services.fetch;
     const writeUrls: string[] = [];
     services.fetch = async (request) => {

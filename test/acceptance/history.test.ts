@@ -3,7 +3,7 @@ import { insertCheckIns, submitCheckIn } from './support/checkInSteps';
 import { launchApp, server } from './support/harness';
 import { pressTab, pressButton } from './support/staffSteps';
 
-async function openHistory(endDate, dayCount) {
+async function openHistory(endDate: string, dayCount: number) {
     const { member } = await server.createProgram();
     await insertCheckIns(member.id, endDate, dayCount);
     const device = await launchApp(member);
@@ -11,7 +11,7 @@ async function openHistory(endDate, dayCount) {
     return device;
 }
 
-async function touchChart(locationX) {
+async function touchChart(locationX: number) {
     const chart = await screen.findByRole('img', { name: /^Mood and cravings/ });
     fireEvent(chart, 'responderGrant', { nativeEvent: { locationX } });
 }

@@ -95,7 +95,7 @@ describe('an entry', () => {
         await pressButton('Retry');
 
         await expectStoredBodies(['Edited']);
-        await waitFor(() => expect(screen.getAllByText('Edited')).toHaveLength(1));
+        await waitFor(() => expect(screen.queryAllByText('Edited').length).toBe(1));
     });
 });
 

@@ -36,7 +36,7 @@ async function expectLocked(): Promise<void> {
 }
 
 async function expectUnlocked(): Promise<void> {
-    await waitFor(() => expect(screen.queryAllByText(/^Locked/)).toHaveLength(0));
+    await waitFor(() => expect(screen.queryAllByText(/^Locked/).length).toBe(0));
 }
 
 async function unlockWithPassword(password = TEST_PASSWORD): Promise<void> {

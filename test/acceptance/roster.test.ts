@@ -11,7 +11,7 @@ async function launchRoster() {
     return device;
 }
 
-async function expectOnlyMember(expectedName, hiddenName) {
+async function expectOnlyMember(expectedName: string, hiddenName: string) {
     await waitFor(() => expect(screen.queryByText(hiddenName)).not.toBeOnTheScreen());
     expect(screen.getByText(expectedName)).toBeOnTheScreen();
 }

@@ -3,22 +3,22 @@ import { submitCheckIn } from './support/checkInSteps';
 import { launchApp, server } from './support/harness';
 import { pressButton } from './support/staffSteps';
 
-function findDayCount(dayCount) {
+function findDayCount(dayCount: number) {
     return screen.findByRole('button', { name: new RegExp(`\\. ${dayCount} days? sober`) });
 }
 
-async function pickDate(localDate) {
+async function pickDate(localDate: string) {
     await pressButton(/^(New s|S)tart date,/);
     fireEvent.changeText(screen.getByTestId('date-picker'), localDate);
 }
 
-async function setStartDate(localDate) {
+async function setStartDate(localDate: string) {
     await pressButton('Set start date');
     await pickDate(localDate);
     await pressButton('Save date');
 }
 
-async function launchWithStartDate(startDate) {
+async function launchWithStartDate(startDate: string) {
     const { member } = await server.createProgram();
     await server.request(member, 'PUT', `/me/sobriety-periods/${crypto.randomUUID()}`, {
         periodIndex: 0,
@@ -28,14 +28,14 @@ async function launchWithStartDate(startDate) {
     return { member, device: await launchApp(member) };
 }
 
-async function startAgain(localDate) {
+async function startAgain(localDate: string) {
     await pressButton(/days? sober/);
     await pressButton(/^Start again/);
     await pickDate(localDate);
     await pressButton('Save new date');
 }
 
-function waitForStoredPeriods(expectedRanges) {
+function waitForStoredPeriods(expectedRanges: (string | null)[][]) {
     return waitFor(async () => {
         const rows = await server.query(
             'SELECT start_date::text, ended_at::text FROM sobriety_periods ORDER BY 1',

@@ -14,7 +14,7 @@ test("a member's craving of 9 reaches their coach's open Alerts tab", async ({
     await memberPage.getByRole('button', { name: 'Check in', exact: true }).click();
     await memberPage.getByRole('radio', { name: 'Okay' }).click();
     const slider = memberPage.getByRole('slider', { name: 'Cravings' });
-    const { width, height } = await slider.boundingBox();
+    const { width, height } = (await slider.boundingBox())!;
     await slider.click({ position: { x: width * 0.9, y: height / 2 } });
     await memberPage.getByRole('button', { name: 'Save check-in' }).click();
 

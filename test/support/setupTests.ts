@@ -6,8 +6,9 @@ for (const [name, value] of Object.entries(nodeNetworkGlobals)) {
     Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
-// `findBy*` and `waitFor` can include a server round trip on a busy machine.
-configure({ asyncUtilTimeout: 15_000 });
+// `findBy*` and `waitFor` can include a server round trip and a screen's first module load, on
+// a busy two-core machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 

@@ -26,8 +26,8 @@ export async function submitCheckIn(moodLabel: string, craving?: number): Promis
 }
 
 /** Waits until the server's check-ins, oldest first, match `expectedRows`. */
-export function waitForStoredCheckIns(expectedRows: object[]): Promise<void> {
-    return waitFor(async () =>
+export async function waitForStoredCheckIns(expectedRows: object[]): Promise<void> {
+    await waitFor(async () =>
         expect(
             await server.query(
                 `SELECT kind, local_date::text, mood, craving, sleep_hours, note, wins, challenges
