@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { TEST_PASSWORD, type TestUser } from '../support/TestServer';
 import { fillField, pressButton } from './support/accountSteps';
+import { NOTE_LABEL, openWeeklyForm } from './support/checkInSteps';
 import { createDevice, launchApp, server } from './support/harness';
 import type { TestDevice } from './support/TestDevice';
 
@@ -215,5 +216,15 @@ describe('the reminder', () => {
         const [reminder] = notifications.scheduled.values();
         await act(async () => notifications.tapNotification(reminder?.data ?? {}));
         expect(await screen.findByRole('button', { name: 'Save check-in' })).toBeOnTheScreen();
+    });
+
+    it('does not move the answers of an open weekly form into the daily one', async () => {
+        await openWeeklyForm();
+        fireEvent.changeText(await screen.findByLabelText(NOTE_LABEL), 'About my week');
+        const { notifications } = device.services;
+        const [reminder] = notifications.scheduled.values();
+        await act(async () => notifications.tapNotification(reminder?.data ?? {}));
+        await screen.findByText('How is your mood?');
+        expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('');
     });
 });

@@ -10,6 +10,7 @@ export function CheckInFormScreen({
     navigation,
     route,
 }: StackScreenProps<'CheckInForm'>): ReactElement {
+    const { kind } = route.params;
     const { haptics } = useServices();
     const showToast = useToast();
     const { query, checkIns } = useCheckIns(useCurrentUser().user.id);
@@ -24,9 +25,10 @@ export function CheckInFormScreen({
     return (
         <CheckInForm
             // The form never waits for the list. It remounts with the saved values when that
-            // arrives, and its draft restores whatever was entered in the meantime.
-            key={query.data === undefined ? 'loading' : 'loaded'}
-            kind={route.params.kind}
+            // arrives, and its draft restores whatever was entered in the meantime. A tap on the
+            // reminder changes the `kind` of an open weekly form, whose answers must not carry over.
+            key={`${kind}.${query.data === undefined ? 'loading' : 'loaded'}`}
+            kind={kind}
             checkIns={checkIns}
             onSaved={returnHome}
         />
