@@ -105,6 +105,19 @@ describe('sync.required', () => {
         receiveFrame({ type: 'sync.required' });
         expect(checkScope).toHaveBeenCalledWith([MEMBER_ID, 'listed-member']);
     });
+
+    it('checks the scope of the members that notifications name', () => {
+        const { queryClient, receiveFrame, checkScope } = createFixture();
+        queryClient.setQueryData(
+            ['notifications', 'list'],
+            createList([
+                { id: 'support-alert', memberId: MEMBER_ID },
+                { id: 'missed-check-ins', memberId: null },
+            ]),
+        );
+        receiveFrame({ type: 'sync.required' });
+        expect(checkScope).toHaveBeenCalledWith([MEMBER_ID]);
+    });
 });
 
 describe('member.removed', () => {
@@ -114,6 +127,25 @@ describe('member.removed', () => {
         receiveFrame({ type: 'member.removed', memberIds: [MEMBER_ID] });
         expect(queryClient.getQueryData(THREAD_KEY)).toBeUndefined();
     });
+
+    it('ignores a response that was already in flight', async () => {
+        const { queryClient, receiveFrame } = createFixture();
+        const queryFn = async () => [createMessage(1)];
+        new QueryObserver(queryClient, { queryKey: THREAD_KEY, queryFn }).subscribe(jest.fn());
+        receiveFrame({ type: 'member.removed', memberIds: [MEMBER_ID] });
+        await jest.advanceTimersByTimeAsync(0);
+        expect(queryClient.getQueryData(THREAD_KEY)).toBeUndefined();
+    });
+
+    it.each(['notifications', 'people', 'auditLog'])(
+        'drops a closed %s list, which can name the member',
+        (resource) => {
+            const { queryClient, receiveFrame } = createFixture();
+            queryClient.setQueryData([resource, 'list'], createList([{ id: 'row' }]));
+            receiveFrame({ type: 'member.removed', memberIds: [MEMBER_ID] });
+            expect(queryClient.getQueryData([resource, 'list'])).toBeUndefined();
+        },
+    );
 
     it("drops the member's row from a list that is not refetching", () => {
         const { queryClient, receiveFrame } = createFixture();

@@ -50,10 +50,7 @@ export function connectRealtimeCache({
                 break;
             case 'member.removed':
                 dropMemberData(queryClient, ...frame.memberIds);
-                batcher.addKeys([
-                    queryKeys.forResource('notifications'),
-                    queryKeys.forResource('people'),
-                ]);
+                batcher.addKeys([queryKeys.forResource('people')]);
                 break;
         }
     }

@@ -1,18 +1,25 @@
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import { ApiError } from '@/api/errors';
 import { getListItems, removeListItems, type PagedList } from './pagedList';
 import { getKeyMemberId, queryKeys } from './queryKeys';
 
-const MEMBER_LIST_RESOURCES = ['roster', 'alerts', 'conversations'] as const;
+const MEMBER_LIST_RESOURCES = ['roster', 'alerts', 'conversations', 'notifications'] as const;
+/** The queries that only an administrator makes. They name people throughout the organization. */
+const ADMINISTRATION_KEYS = [
+    queryKeys.forResource('people'),
+    queryKeys.forResource('auditLog'),
+    queryKeys.forResource('report'),
+    queryKeys.forResource('deletionRequests', 'list'),
+];
 
-/** A roster row's `id` is its member's. */
+/** A roster row's `id` is its member's. A null `memberId` is a notification about no one member. */
 interface MemberRow {
     id: string;
-    memberId?: string;
+    memberId?: string | null;
 }
 
-function getRowMemberId({ id, memberId }: MemberRow): string {
-    return memberId ?? id;
+function getRowMemberId({ id, memberId }: MemberRow): string | undefined {
+    return memberId === undefined ? id : (memberId ?? undefined);
 }
 
 /** The list resources also have queries that hold only a count. */
@@ -31,8 +38,12 @@ export function listCachedMemberIds(queryClient: QueryClient): string[] {
             queryKey: queryKeys.forResource(resource),
             predicate: isPagedList,
         }),
-    ).flatMap(([, list]) => getListItems(list).map(getRowMemberId));
+    ).flatMap(([, list]) => getListItems(list).flatMap((row) => getRowMemberId(row) ?? []));
     return [...new Set([...keyIds, ...rowIds])];
+}
+
+function removeUnobservedQueries(queryClient: QueryClient, queryKey: QueryKey): void {
+    queryClient.removeQueries({ queryKey, predicate: (query) => query.getObserversCount() === 0 });
 }
 
 /** Forgets members who have left the caller's scope. */
@@ -45,6 +56,8 @@ export function dropMemberData(queryClient: QueryClient, ...memberIds: string[])
         if (query.getObserversCount() === 0) {
             cache.remove(query);
         } else {
+            // A response that is still in flight would restore the data.
+            void query.cancel({ revert: true });
             // Removing or resetting an observed query would fetch it again, and repeat the 404.
             query.setState({
                 data: undefined,
@@ -56,10 +69,7 @@ export function dropMemberData(queryClient: QueryClient, ...memberIds: string[])
     }
     for (const resource of MEMBER_LIST_RESOURCES) {
         const queryKey = queryKeys.forResource(resource);
-        queryClient.removeQueries({
-            queryKey,
-            predicate: (query) => query.getObserversCount() === 0,
-        });
+        removeUnobservedQueries(queryClient, queryKey);
         // A mounted list may not refetch for a while: it can be hidden, or the phone offline.
         queryClient.setQueriesData<PagedList<MemberRow>>(
             { queryKey, predicate: isPagedList },
@@ -67,4 +77,11 @@ export function dropMemberData(queryClient: QueryClient, ...memberIds: string[])
         );
         void queryClient.invalidateQueries({ queryKey });
     }
+    // A member leaves an administrator's scope by erasure, which must leave no name behind.
+    ADMINISTRATION_KEYS.forEach((queryKey) => removeUnobservedQueries(queryClient, queryKey));
+}
+
+/** Forgets what the caller read as an administrator. */
+export function dropAdministrationData(queryClient: QueryClient): void {
+    ADMINISTRATION_KEYS.forEach((queryKey) => queryClient.removeQueries({ queryKey }));
 }

@@ -7,6 +7,7 @@ import { allOperations } from '@/outbox/operations/allOperations';
 import { startOutbox } from '@/outbox/outbox';
 import { startCachePersistence } from '@/query/cachePersistence';
 import { fetchCurrentUser } from '@/query/currentUserQuery';
+import { dropAdministrationData } from '@/query/dropMemberData';
 import { prefetchMemberData } from '@/query/prefetch/prefetchMemberData';
 import { createQueryClient } from '@/query/queryClient';
 import { queryKeys } from '@/query/queryKeys';
@@ -67,6 +68,9 @@ export async function openUserSession(options: UserSessionOptions): Promise<User
     const unsubscribeCurrentUser = currentUserObserver.subscribe(({ data }) => {
         if (data && data !== currentUser) {
             currentUser = data;
+            if (data.user.role !== 'admin') {
+                dropAdministrationData(queryClient);
+            }
             // After a failed write, a cold start shows the previous profile until it refetches.
             storage.setItem(CURRENT_USER_STORAGE_KEY, data).catch(() => undefined);
         }

@@ -39,6 +39,15 @@ it('restores the user and the cache without a network', async () => {
     expect(getSession().queryClient.getQueryData(['journal', 'first'])).toBe('cached text');
 });
 
+it('drops the people list of an administrator who becomes a coach', () => {
+    const { queryClient, getCurrentUser } = getSession();
+    const coach = getCurrentUser();
+    queryClient.setQueryData(['me'], { ...coach, user: { ...coach.user, role: 'admin' } });
+    queryClient.setQueryData(['people', 'list'], 'names and emails');
+    queryClient.setQueryData(['me'], coach);
+    expect(queryClient.getQueryData(['people', 'list'])).toBeUndefined();
+});
+
 it('keeps text and tokens out of ordinary storage', async () => {
     await restartApp();
     expect(JSON.stringify(services.keyValueStorage.getContents())).not.toMatch(
