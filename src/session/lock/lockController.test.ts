@@ -68,6 +68,11 @@ describe('locking', () => {
         expect(getStatus(await startController({ userId: 'user-2' }))).toBe('unlocked');
     });
 
+    it("keeps one user's setting when another turns the lock on", async () => {
+        await createLockStorage(services).enableFor('user-2');
+        expect(getStatus(await startController())).toBe('locked');
+    });
+
     it('locks when the setting cannot be read', async () => {
         jest.spyOn(services.secureStorage, 'getItem').mockRejectedValue(new Error('Unavailable.'));
         expect(getStatus(await startController({ userId: 'user-2' }))).toBe('locked');

@@ -90,7 +90,7 @@ export function createLockController(services: Services, session: LockSession): 
             store.setState({ isEnabled: true });
         },
         async disable() {
-            await storage.disable();
+            await storage.disableFor(session.userId);
             store.setState({ isEnabled: false });
         },
         async unlockWithBiometrics() {

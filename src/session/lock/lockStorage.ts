@@ -1,7 +1,8 @@
 import type { Services } from '@/services/types/services';
 import { createPasswordVerifier, type PasswordVerifier } from './passwordVerifier';
 
-const USER_ID_KEY = 'lockUserId';
+/** One key a user, because several people can take turns on one phone. */
+const SETTING_KEY_PREFIX = 'lockEnabled.';
 const VERIFIER_KEY = 'lockVerifier';
 const FAILURES_KEY = 'lockFailures';
 
@@ -15,7 +16,7 @@ export interface LockStorage {
     /** The setting outlives a sign-out, so that an expired session does not turn the lock off. */
     isEnabledFor(userId: string): Promise<boolean>;
     enableFor(userId: string): Promise<void>;
-    disable(): Promise<void>;
+    disableFor(userId: string): Promise<void>;
     getVerifier(): Promise<PasswordVerifier | null>;
     saveVerifier(password: string): Promise<void>;
     /** Replaces the verifier if the lock of `userId` is on. It never rejects. */
@@ -35,11 +36,11 @@ export function createLockStorage({
     }
 
     const storage: LockStorage = {
-        isEnabledFor: async (userId) => (await secureStorage.getItem(USER_ID_KEY)) === userId,
-        enableFor: (userId) => secureStorage.setItem(USER_ID_KEY, userId),
-        async disable() {
+        isEnabledFor: async (userId) => (await readValue(SETTING_KEY_PREFIX + userId)) === true,
+        enableFor: (userId) => secureStorage.setItem(SETTING_KEY_PREFIX + userId, 'true'),
+        async disableFor(userId) {
             await storage.removeVerifier();
-            await secureStorage.removeItem(USER_ID_KEY);
+            await secureStorage.removeItem(SETTING_KEY_PREFIX + userId);
         },
         getVerifier: () => readValue(VERIFIER_KEY),
         async saveVerifier(password) {
