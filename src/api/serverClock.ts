@@ -4,6 +4,8 @@ import { createEmitter } from '@/utils/emitter';
 
 const OFFSET_STORAGE_KEY = 'serverClockOffsetMs';
 const DATE_HEADER_RESOLUTION_MS = 1_000;
+/** A longer request spanned a suspension of the app, or a change of the device's clock. */
+const MAXIMUM_ROUND_TRIP_MS = 60_000;
 
 /** The device's clock, corrected by its last known offset from the server. */
 export interface ServerClock {
@@ -26,7 +28,7 @@ export async function loadServerClock(
         subscribe: changes.subscribe,
         recordResponse(dateHeader, startTime, endTime) {
             const serverTime = Date.parse(dateHeader ?? '');
-            if (Number.isNaN(serverTime)) {
+            if (Number.isNaN(serverTime) || Math.abs(endTime - startTime) > MAXIMUM_ROUND_TRIP_MS) {
                 return;
             }
             // A response only bounds the offset. Keeping an offset that is within the bounds
