@@ -5,6 +5,7 @@ import { startSessionManager, type SessionManager } from '@/session/sessionManag
 import { SessionScope } from '@/session/SessionScope';
 import { createSessionFixture, createSignInResult } from '../../test/support/sessionFixture';
 import { useDraftForm } from './useDraftForm';
+import { useMessageDraft } from './useMessageDraft';
 import { useToday } from './useToday';
 
 let { services } = createSessionFixture();
@@ -24,6 +25,19 @@ beforeEach(async () => {
     await manager.signIn(createSignInResult('first'));
 });
 afterEach(() => manager.stop());
+
+describe('useMessageDraft', () => {
+    it('empties a second composer of the same conversation after a send', async () => {
+        services.network.setOnline(false);
+        const renderComposer = () =>
+            renderHook(() => useMessageDraft('member'), { wrapper: Providers });
+        const coveredComposer = renderComposer();
+        act(() => coveredComposer.result.current.changeText('abc'));
+        const visibleComposer = renderComposer();
+        await act(() => visibleComposer.result.current.send());
+        expect(coveredComposer.result.current.text).toBe('');
+    });
+});
 
 describe('useDraftForm', () => {
     function renderForm(onSubmit = jest.fn()) {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { sendMessage } from '@/outbox/operations/messages';
 import { useServices } from '@/services/ServicesContext';
 import { TEXT_LIMITS } from '@/utils/limits';
@@ -32,6 +32,18 @@ export function useMessageDraft(memberId: string): MessageDraft {
         latestText.current = nextText;
         setText(nextText);
     }
+
+    // The stack can hold one conversation twice, and the covered copy must not keep sent text.
+    useEffect(() => {
+        let storedText = drafts.getDraft<string>(draftKey);
+        return drafts.subscribe(() => {
+            const nextText = drafts.getDraft<string>(draftKey);
+            if (nextText !== storedText) {
+                storedText = nextText;
+                showText(nextText ?? '');
+            }
+        });
+    }, [drafts, draftKey]);
 
     function changeText(nextText: string): void {
         showText(nextText);
