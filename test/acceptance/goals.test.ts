@@ -151,3 +151,20 @@ it('hides an archived goal from the member', async () => {
 
     expect(await screen.findByText('No goals yet.')).toBeOnTheScreen();
 });
+
+it('shows a coach the unsent goal of a member who was reassigned', async () => {
+    const { member, otherCoach, admin } = program;
+    const device = await openGoalsAsCoach();
+    await pressButton('Add a goal');
+    await fillField('Goal', TITLE);
+    await device.setOnline(false);
+    await pressButton('Save goal');
+    await screen.findByText('Waiting to sync');
+    await server.request(admin, 'PATCH', `/users/${member.id}`, { coachId: otherCoach.id });
+
+    await device.setOnline(true);
+    await pressButton('Go back');
+
+    expect(await screen.findByText('Goal change not sent')).toBeOnTheScreen();
+    expect(screen.getByText(TITLE)).toBeOnTheScreen();
+});

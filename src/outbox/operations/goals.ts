@@ -88,6 +88,16 @@ export const goalOperations: OutboxOperation[] = [
     setGoalArchival,
 ];
 
+/** The first refused write of each goal. */
+export function listFailedGoalEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
+    const failedEntries = entries.filter(
+        ({ recordKey, syncState }) => recordKey.startsWith('goal:') && syncState === 'failed',
+    );
+    return failedEntries.filter(
+        (entry) => entry === failedEntries.find(({ recordKey }) => recordKey === entry.recordKey),
+    );
+}
+
 function applySave(
     current: Goal | undefined,
     { payload, updatedAt }: OutboxEntry<SavePayload>,

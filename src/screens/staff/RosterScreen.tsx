@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { FailedGoalCards } from '@/components/goals/FailedGoalCards';
 import { TabFrame } from '@/components/layout/TabFrame';
 import { RosterEmptyState } from '@/components/roster/RosterEmptyState';
 import { RosterFilterBar } from '@/components/roster/RosterFilterBar';
@@ -28,12 +29,11 @@ export function RosterScreen(): ReactElement {
                 getKey={({ id }) => id}
                 renderItem={(member) => <RosterRow member={member} />}
                 header={
-                    hasMembers && (
-                        <>
-                            <RosterTotals totals={totals} />
-                            <RosterFilterBar filters={filters} onChange={setFilters} />
-                        </>
-                    )
+                    <>
+                        <FailedGoalCards />
+                        {hasMembers && <RosterTotals totals={totals} />}
+                        {hasMembers && <RosterFilterBar filters={filters} onChange={setFilters} />}
+                    </>
                 }
                 empty={
                     <RosterEmptyState
