@@ -28,7 +28,7 @@ export async function applyResult(
                 emptyQueries
                     .filter(
                         (query) =>
-                            query.options.queryFn &&
+                            typeof query.options.queryFn === 'function' &&
                             (query.isActive() || query.getObserversCount() === 0),
                     )
                     .map((query) => query.fetch()),
