@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { NetworkError } from '@/api/errors';
-import { createOutboxFixture, waitUntil } from '../../test/support/outboxFixture';
+import { createOutboxFixture } from '../../test/support/outboxFixture';
+import { waitUntil } from '../../test/support/waitUntil';
 
 const stepArbitrary = fc.constantFrom(
     'editA',
@@ -58,7 +59,7 @@ it('delivers each saved edit, in record order, under faults and restarts', async
                 }
                 services.keyValueStorage.setWritesFailing(false);
                 services.network.setOnline(true);
-                await waitUntil(() => outbox.getEntries().length === 0, outbox.flush);
+                await waitUntil(() => outbox.getEntries().length === 0, { onPoll: outbox.flush });
                 await stop();
 
                 expect(receivedTexts).toEqual(savedTexts);

@@ -1,6 +1,7 @@
 import { ApiError, NetworkError } from '@/api/errors';
 import { StorageError } from '@/services/StorageError';
-import { createOutboxFixture, NOTES_KEY, waitUntil } from '../../test/support/outboxFixture';
+import { createOutboxFixture, NOTES_KEY } from '../../test/support/outboxFixture';
+import { waitUntil } from '../../test/support/waitUntil';
 import type { Outbox } from './outbox';
 
 const NOTE = { id: 'a', text: 'a private sentence' };

@@ -1,5 +1,5 @@
-import { waitUntil } from '../../test/support/outboxFixture';
 import { createSessionFixture, createSignInResult } from '../../test/support/sessionFixture';
+import { waitUntil } from '../../test/support/waitUntil';
 import { startSessionManager, type SessionManager } from './sessionManager';
 
 let { server, services } = createSessionFixture();

@@ -4,7 +4,7 @@ import { deleteGoal, saveGoal, setGoalCompletion } from '@/outbox/operations/goa
 import { deleteJournalRecord, saveJournalRecord } from '@/outbox/operations/journal';
 import { savePlanSection } from '@/outbox/operations/plan';
 import type { OutboxOperation } from '@/outbox/types';
-import { waitUntil } from '../support/outboxFixture';
+import { waitUntil } from '../support/waitUntil';
 import { server } from './support/harness';
 import { FAULTS, UnreliableDevice, type VisibleRecord } from './support/UnreliableDevice';
 
@@ -80,10 +80,9 @@ function getOperationCall(
 function sendPendingWrites(device: UnreliableDevice) {
     const { outbox } = device.session;
     device.services.network.setOnline(true);
-    return waitUntil(
-        () => outbox.getEntries().every(({ syncState }) => syncState === 'failed'),
-        outbox.flush,
-    );
+    return waitUntil(() => outbox.getEntries().every(({ syncState }) => syncState === 'failed'), {
+        onPoll: outbox.flush,
+    });
 }
 
 /** Returns every write that the steps queued. */

@@ -12,17 +12,6 @@ export interface Note {
 
 export const NOTES_KEY = ['notes'];
 
-export async function waitUntil(condition: () => boolean, onPoll?: () => void): Promise<void> {
-    const deadline = Date.now() + 20_000;
-    while (!condition()) {
-        if (Date.now() > deadline) {
-            throw new Error('The condition passed to waitUntil stayed false.');
-        }
-        onPoll?.();
-        await new Promise((resolve) => setTimeout(resolve, 1));
-    }
-}
-
 /** A device whose outbox sends notes to `sendNote`. Each `start` call simulates a launch. */
 export async function createOutboxFixture() {
     const services = createFakeServices();

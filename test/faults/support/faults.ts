@@ -4,7 +4,7 @@ import type { TestProgram } from '../../support/TestServer';
 import type { DeliveryServerName, FaultServer } from './FaultServer';
 import type { Phone } from './Phone';
 import type { Random } from './random';
-import { waitUntil } from './waitUntil';
+import { waitForCondition } from './waitForCondition';
 
 const CUT_COUNT = 20;
 
@@ -42,7 +42,7 @@ async function failDelivery(
     const previousCount = await getFailureCount();
     await server.setMode(serverName, mode);
     await (serverName === 'smtp' ? enqueueMail(context) : enqueuePush(context));
-    await waitUntil(
+    await waitForCondition(
         `${serverName} fails a request`,
         async () => (await getFailureCount()) > previousCount,
     );

@@ -3,7 +3,7 @@ import { FAULTS, type FaultContext } from './faults';
 import type { FaultServer } from './FaultServer';
 import { Phone } from './Phone';
 import { createRandom, type Random } from './random';
-import { waitUntil } from './waitUntil';
+import { waitForCondition } from './waitForCondition';
 import { createWriteLog } from './writeLog';
 
 const WRITES_PER_ROUND = 25;
@@ -64,7 +64,7 @@ export async function runFaultCycle(context: FaultContext): Promise<void> {
             ...phones.map((phone) => saveWrites(phone, createRandom(String(random(2 ** 32))))),
         ]);
         // Not until they are empty, so that the next fault can meet the retries of this one.
-        await waitUntil('the outboxes are short', () =>
+        await waitForCondition('the outboxes are short', () =>
             phones.every((phone) => countPendingEntries(phone) < WRITES_PER_ROUND / 2),
         );
     }
@@ -72,10 +72,10 @@ export async function runFaultCycle(context: FaultContext): Promise<void> {
 
 /** Only waits: no retry, unlock or restart is triggered. */
 export async function waitForRecovery({ server, phones }: FaultContext): Promise<void> {
-    await waitUntil('the outboxes are empty', () =>
+    await waitForCondition('the outboxes are empty', () =>
         phones.every((phone) => countPendingEntries(phone) === 0),
     );
-    await waitUntil('the job queue is empty', async () => {
+    await waitForCondition('the job queue is empty', async () => {
         const jobs = await server.query(
             'SELECT id FROM graphile_worker.jobs WHERE locked_at IS NOT NULL OR attempts < max_attempts LIMIT 1',
         );
