@@ -53,7 +53,7 @@ it('Acceptance check 7: a member completes a coach-set goal, the coach is notifi
     await pressButton(`${TITLE}, Set with coach`);
     await pressButton('Mark complete');
     await expectStoredGoals([{ status: 'completed' }]);
-    expect(screen.queryByRole('button', { name: /Delete|Archive/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Delete|Archive/ })).not.toBeOnTheScreen();
     const [goal] = await server.query('SELECT id FROM goals');
     const deletionPath = `/members/${member.id}/goals/${goal?.id}?updatedAt=2027-01-11T23:28:00Z`;
     await expect(server.request(member, 'DELETE', deletionPath)).rejects.toThrow('403');
@@ -104,7 +104,7 @@ it('removes a completed goal from Home once the time to undo has passed', async 
     await completeGoal();
     await device.advanceTime(6_000);
 
-    expect(screen.queryByText(TITLE)).toBeNull();
+    expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
 });
 
 it('shows on Home the three goals that are due first', async () => {

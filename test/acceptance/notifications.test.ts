@@ -152,7 +152,9 @@ describe('permission', () => {
         await device.setAppState('background');
         device.services.notifications.permission = 'granted';
         await device.setAppState('active');
-        await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+        await waitFor(() =>
+            expect(screen.queryByText('Notifications are off')).not.toBeOnTheScreen(),
+        );
     });
 });
 
