@@ -223,10 +223,12 @@ RETURNS TABLE (member_id uuid, local_date date) LANGUAGE sql STABLE AS $$
         )) day_offset
     ) due
     WHERE u.org_id = organization.id AND u.role = 'member' AND u.status = 'active'
-        AND NOT EXISTS (
-            SELECT FROM check_ins c
+        -- The planner assumes 1,000 dates a member, and would run NOT EXISTS as a join that sorts
+        -- all of check_ins. A scalar subquery stays one index lookup.
+        AND (
+            SELECT c.id FROM check_ins c
             WHERE c.member_id = u.id AND c.kind = 'daily' AND c.period_start = due.local_date
-        )
+        ) IS NULL
         -- A change of zone shortens or skips the dates on which it falls, in either zone.
         AND NOT due.local_date <@ (
             SELECT coalesce(range_merge(range_agg(daterange(change_date, change_date, '[]'))), 'empty')
