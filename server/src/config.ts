@@ -27,6 +27,7 @@ export const cliConfigSchema = databaseConfigSchema.extend({
 export const configSchema = databaseConfigSchema.extend({
     PUBLIC_URL: createPublicUrlSchema(/^https$/, 'https'),
     PORT: z.coerce.number({ error: 'must be a port number' }).int().min(0).max(65535).default(4000),
+    HOST: z.string().default('127.0.0.1'),
     TRUSTED_PROXIES: z.string().default('loopback'),
     DATABASE_POOL_SIZE: z.coerce.number({ error: 'must be a number' }).int().min(1).default(10),
     SMTP_URL: z.url({

@@ -46,6 +46,17 @@ export async function assertMigrated(databaseUrl: string): Promise<void> {
     }
 }
 
+/** Throws a StartupError when the owner cannot switch to the restricted role, as after a restore. */
+export async function assertRestrictedRoleGranted(databaseUrl: string): Promise<void> {
+    await withClient(databaseUrl, (client) =>
+        client.query('SET ROLE handrail_app').catch(() => {
+            throw new StartupError(
+                'The role in DATABASE_URL cannot use handrail_app. As a superuser, run "GRANT handrail_app TO OWNER" with its name as OWNER.',
+            );
+        }),
+    );
+}
+
 /** Applies the pending migrations in one transaction, and returns their names. */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
     const pendingNames = await getPendingMigrationNames(databaseUrl);
