@@ -50,7 +50,8 @@ describe('the list', () => {
 describe('an invite', () => {
     it('is sent with a house and coach, and its link can be shared', async () => {
         const device = await openPeople(program.admin);
-        await pressButton('Invite');
+        await pressButton('Add people');
+        await pressButton(/^Invite someone/);
         await fillField('Email', ' Ava@Example.org ');
         await pressButton('House, No house');
         await pressControl('radio', 'Oak House');
@@ -68,7 +69,8 @@ describe('an invite', () => {
 
     it('keeps the form when the email is taken', async () => {
         await openPeople(program.admin);
-        await pressButton('Invite');
+        await pressButton('Add people');
+        await pressButton(/^Invite someone/);
         await fillField('Email', program.member.email);
         await pressButton('Send invite');
         await screen.findByText(/already has this email/);

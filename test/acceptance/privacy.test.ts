@@ -151,7 +151,7 @@ describe('Deletion', () => {
         await screen.findByText('Due now');
         await server.runQueuedJobs();
 
-        expect(await screen.findByText('No deletion requests')).toBeOnTheScreen();
+        expect(await screen.findByText('No deletion requests.')).toBeOnTheScreen();
     });
 
     it('is scheduled by an administrator for a deactivated person', async () => {

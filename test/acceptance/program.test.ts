@@ -86,7 +86,8 @@ describe('the import', () => {
     async function chooseFile(bytes: Uint8Array) {
         const device = await openPeople(program.admin);
         device.services.files.setPickedFile('people.csv', bytes);
-        await pressButton('Import');
+        await pressButton('Add people');
+        await pressButton(/^Import from a spreadsheet/);
         await pressButton('Choose a file');
     }
 

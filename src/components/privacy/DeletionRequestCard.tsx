@@ -4,6 +4,7 @@ import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { Pill } from '@/components/ui/Pill';
 import { RowText } from '@/components/ui/RowText';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +27,9 @@ export function DeletionRequestCard({
     return (
         <Card>
             <View style={styles.person}>
-                <Avatar name={displayName} />
+                <Decoration>
+                    <Avatar name={displayName} />
+                </Decoration>
                 <RowText title={displayName} subtitle={ROLE_LABELS[role]} isProminent />
             </View>
             <Pill

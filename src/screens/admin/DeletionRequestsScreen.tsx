@@ -39,8 +39,8 @@ export function DeletionRequestsScreen(): ReactElement {
                 }
                 empty={
                     <EmptyState
-                        icon="trash-outline"
-                        title="No deletion requests"
+                        icon="trash"
+                        title="No deletion requests."
                         message="People can ask from their Account. To delete a deactivated person’s data, open them in People."
                     />
                 }

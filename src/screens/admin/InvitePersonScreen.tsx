@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { StackScreenProps } from '@/navigation/types';
 import { useServices } from '@/services/ServicesContext';
 
@@ -21,6 +22,7 @@ export function InvitePersonScreen({
         houseId: null,
         coachId: null,
     });
+    useAnnouncement(sentInvite && `${sentInvite.displayName} is invited`);
 
     function showInvite(invite: Schemas['Invite']): void {
         haptics.playSuccess();

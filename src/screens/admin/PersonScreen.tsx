@@ -23,6 +23,7 @@ export function PersonScreen({ route, navigation }: StackScreenProps<'Person'>):
                 ) : (
                     <QueryContent
                         query={person}
+                        isFullScreen
                         subject="this person"
                         skeleton={
                             <>

@@ -42,6 +42,7 @@ export function ReportScreen(): ReactElement {
                 <ReportRangePicker range={range} onChange={setRange} />
                 <QueryContent
                     query={report}
+                    isFullScreen
                     subject="the report"
                     skeleton={<SkeletonCards count={4} />}
                 >

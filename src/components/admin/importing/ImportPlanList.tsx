@@ -14,16 +14,11 @@ interface ImportPlanListProps {
     title: string;
     plan: Schemas['ImportPlan'];
     isSent: boolean;
-    /** Shown between the summary and the rows. */
-    actions: ReactNode;
+    /** Shown in the summary card. */
+    action: ReactNode;
 }
 
-export function ImportPlanList({
-    title,
-    plan,
-    isSent,
-    actions,
-}: ImportPlanListProps): ReactElement {
+export function ImportPlanList({ title, plan, isSent, action }: ImportPlanListProps): ReactElement {
     const { invalid, invite, existing } = useMemo(() => groupImportRows(plan.rows), [plan]);
     const rows = useMemo(() => [...invalid, ...invite, ...existing], [invalid, invite, existing]);
     const { newHouseNames, ignoredColumnNames } = plan;
@@ -68,6 +63,7 @@ export function ImportPlanList({
                                 },
                             ]}
                         />
+                        {action}
                     </Card>
                     {newHouseNames.length > 0 && (
                         <Banner
@@ -76,7 +72,6 @@ export function ImportPlanList({
                             message={newHouseNames.join(', ')}
                         />
                     )}
-                    {actions}
                     {invalid.length > 0 && (
                         <Footnote
                             icon="information-circle-outline"

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ActionBar } from '@/components/layout/ActionBar';
 import { StackFrame } from '@/components/layout/StackFrame';
 import { Button } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useSendImport, type ImportPreview } from '@/hooks/mutations/usePeopleImport';
 import { useServices } from '@/services/ServicesContext';
 import { groupImportRows } from '@/utils/admin/importText';
 import { formatCount } from '@/utils/text';
-import { ButtonPair } from '../ButtonPair';
 import { MutationError } from '../MutationError';
 import { ImportPlanList } from './ImportPlanList';
 
@@ -22,52 +24,41 @@ export function ImportReview({ preview, onChooseFile }: ImportReviewProps): Reac
     const plan = sendImport.data ?? preview.plan;
     const inviteCount = groupImportRows(plan.rows).invite.length;
     const invitesText = formatCount(inviteCount, 'invite');
-    const chooseFileButton = {
-        label: 'Choose another file',
-        isDisabled: sendImport.isPending,
-        onPress: onChooseFile,
-    };
+    const isSent = sendImport.isSuccess;
+    const title = isSent && inviteCount > 0 ? `We’re emailing ${invitesText}` : preview.fileName;
+    useAnnouncement(isSent ? `Import finished. ${title}` : null);
 
-    function renderActions(): ReactElement {
-        if (sendImport.isSuccess) {
-            return (
-                <ButtonPair
-                    primary={{ label: 'Done', onPress: () => navigation.goBack() }}
-                    secondary={chooseFileButton}
-                />
-            );
-        }
-        if (inviteCount === 0) {
-            return <Button {...chooseFileButton} variant="secondary" size="compact" />;
-        }
-        return (
-            <>
-                <MutationError mutation={sendImport} />
-                <ButtonPair
-                    primary={{
-                        label: `Send ${invitesText}`,
-                        isLoading: sendImport.isPending,
-                        onPress: () =>
-                            sendImport.mutate(preview, { onSuccess: () => haptics.playSuccess() }),
-                    }}
-                    secondary={chooseFileButton}
-                />
-            </>
-        );
+    function sendInvites(): void {
+        sendImport.mutate(preview, { onSuccess: () => haptics.playSuccess() });
     }
 
     return (
-        <StackFrame title={sendImport.isSuccess ? 'Import finished' : 'Check the list'}>
+        <StackFrame title={isSent ? 'Import finished' : 'Check the list'}>
             <ImportPlanList
-                title={
-                    sendImport.isSuccess && inviteCount > 0
-                        ? `We’re emailing ${invitesText}`
-                        : preview.fileName
-                }
+                title={title}
                 plan={plan}
-                isSent={sendImport.isSuccess}
-                actions={renderActions()}
+                isSent={isSent}
+                action={
+                    <LinkButton
+                        label="Choose another file"
+                        icon="folder-open-outline"
+                        isDisabled={sendImport.isPending}
+                        onPress={onChooseFile}
+                    />
+                }
             />
+            <ActionBar>
+                <MutationError mutation={sendImport} />
+                {isSent || inviteCount === 0 ? (
+                    <Button label="Done" onPress={() => navigation.goBack()} />
+                ) : (
+                    <Button
+                        label={`Send ${invitesText}`}
+                        isLoading={sendImport.isPending}
+                        onPress={sendInvites}
+                    />
+                )}
+            </ActionBar>
         </StackFrame>
     );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
+import { Decoration } from '@/components/ui/Decoration';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { RowFrame } from '@/components/ui/RowFrame';
 import { Text } from '@/components/ui/Text';
@@ -17,11 +18,17 @@ export function ImportRowItem({ row }: ImportRowItemProps): ReactElement {
     const name = row.displayName ?? row.email;
     return (
         <RowFrame>
-            {isInvalid ? (
-                <IconCircle icon="alert" tone="error" />
-            ) : (
-                <Avatar name={name} size={36} tone={group === 'existing' ? 'neutral' : undefined} />
-            )}
+            <Decoration>
+                {isInvalid ? (
+                    <IconCircle icon="alert" tone="error" />
+                ) : (
+                    <Avatar
+                        name={name}
+                        size={36}
+                        tone={group === 'existing' ? 'neutral' : undefined}
+                    />
+                )}
+            </Decoration>
             <View accessible style={styles.text}>
                 <Text variant="bodyMedium" numberOfLines={2}>
                     {isInvalid ? [`Row ${row.rowNumber}`, name].filter(Boolean).join(' · ') : name}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon } from '@/components/ui/Icon';
 import { RowFrame } from '@/components/ui/RowFrame';
 import { Text } from '@/components/ui/Text';
@@ -30,17 +31,17 @@ export function PersonRow({ person }: PersonRowProps): ReactElement {
             label={label}
             onPress={() => navigation.navigate('Person', { userId: person.id })}
         >
-            <Avatar
-                name={person.displayName}
-                tone={person.status === 'deactivated' ? 'neutral' : undefined}
-            />
+            <Decoration>
+                <Avatar
+                    name={person.displayName}
+                    tone={person.status === 'deactivated' ? 'neutral' : undefined}
+                />
+            </Decoration>
             <View style={styles.text}>
                 <Text variant="cardTitle" numberOfLines={2}>
                     {person.displayName}
                 </Text>
-                <Text variant="secondary" numberOfLines={2}>
-                    {description}
-                </Text>
+                <Text variant="secondary">{description}</Text>
                 <PersonPills person={person} />
             </View>
             <Icon name="chevron-forward" size={iconSizes.sm} color="tertiary" />

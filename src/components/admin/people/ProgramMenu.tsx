@@ -66,7 +66,7 @@ export function ProgramMenu(): ReactElement {
                     onPress={() => navigation.navigate('AuditLog')}
                 />
                 <Row
-                    leading={<IconCircle icon="trash-outline" tone="success" />}
+                    leading={<IconCircle icon="trash-outline" tone="neutral" />}
                     title="Deletion requests"
                     subtitle="Review and complete"
                     value={deletionRequestCount > 0 ? `${deletionRequestCount} open` : undefined}

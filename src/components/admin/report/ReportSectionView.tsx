@@ -10,6 +10,7 @@ import { SectionCaption } from '@/components/ui/SectionCaption';
 import { StatRow } from '@/components/ui/StatRow';
 import { Text } from '@/components/ui/Text';
 import { formatAverage, formatMinutes, formatRate } from '@/utils/admin/reportText';
+import { MISSING_VALUE } from '@/utils/text';
 import { WeeklyChartCard } from './WeeklyChartCard';
 import {
     CHECK_IN_RATE_METRIC,
@@ -52,7 +53,6 @@ export function ReportSectionView({ section }: ReportSectionViewProps): ReactEle
                         {
                             label: 'Check-in rate',
                             value: formatRate(section.checkInRate),
-                            color: 'success',
                         },
                     ]}
                 />
@@ -61,7 +61,13 @@ export function ReportSectionView({ section }: ReportSectionViewProps): ReactEle
                     stats={[
                         { label: 'Avg mood', value: formatAverage(section.averageMood) },
                         { label: 'Avg cravings', value: formatAverage(section.averageCraving) },
-                        { label: 'Avg sleep (h)', value: formatAverage(section.averageSleepHours) },
+                        {
+                            label: 'Avg sleep',
+                            value:
+                                section.averageSleepHours === null
+                                    ? MISSING_VALUE
+                                    : `${formatAverage(section.averageSleepHours)} h`,
+                        },
                     ]}
                 />
             </Card>
@@ -85,8 +91,8 @@ export function ReportSectionView({ section }: ReportSectionViewProps): ReactEle
                 ))}
                 <Row
                     leading={<IconCircle icon="checkmark-done" />}
-                    title="Time to acknowledge"
-                    subtitle="Median"
+                    title="Response time"
+                    subtitle="Median time to acknowledge"
                     trailing={
                         <Text variant="cardTitle">
                             {formatMinutes(section.medianAcknowledgeMinutes)}

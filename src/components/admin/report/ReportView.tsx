@@ -63,7 +63,7 @@ export function ReportView({
                             <Row
                                 key={String(houseId)}
                                 title={houseName ?? NO_HOUSE_NAME}
-                                subtitle={`${formatCount(section.activeMemberCount, 'member')} · Mood ${formatAverage(section.averageMood)} · Cravings ${formatAverage(section.averageCraving)}`}
+                                subtitle={`${formatCount(section.activeMemberCount, 'member')}\nMood ${formatAverage(section.averageMood)} · Cravings ${formatAverage(section.averageCraving)}`}
                                 trailing={
                                     <Text variant="cardTitle">
                                         {formatRate(section.checkInRate)}
