@@ -80,7 +80,7 @@ it('replaces the detail once the member has left the scope', async () => {
 
     await server.request(admin, 'PATCH', `/users/${member.id}`, { coachId: otherCoach.id });
 
-    expect(await screen.findByText("This member isn't on your roster.")).toBeOnTheScreen();
+    expect(await screen.findByText('This member isn’t on your roster.')).toBeOnTheScreen();
     expect(screen.queryByText('A long day')).not.toBeOnTheScreen();
 });
 

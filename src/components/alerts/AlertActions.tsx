@@ -8,7 +8,7 @@ import { InlineError } from '@/components/ui/InlineError';
 import { useToast } from '@/components/ui/useToast';
 import { getConflictingAlert, useUpdateAlert } from '@/hooks/mutations/useUpdateAlert';
 import { useServices } from '@/services/ServicesContext';
-import { spacing, useIsCompactLayout } from '@/theme';
+import { spacing } from '@/theme';
 import { getErrorMessage } from '@/utils/errorMessages';
 import { ALERT_APPEARANCES } from './alertAppearances';
 import { formatResolution } from './alertText';
@@ -24,7 +24,6 @@ export function AlertActions({ alert, onResolve }: AlertActionsProps): ReactElem
     const navigation = useNavigation();
     const { haptics } = useServices();
     const showToast = useToast();
-    const isStacked = useIsCompactLayout();
     const mutation = useUpdateAlert(alert);
     const subject = `${alert.memberName}, ${ALERT_APPEARANCES[alert.type].label}`;
 
@@ -32,6 +31,7 @@ export function AlertActions({ alert, onResolve }: AlertActionsProps): ReactElem
         try {
             await mutation.mutateAsync({ status: 'acknowledged' });
             haptics.playSuccess();
+            showToast('Alert acknowledged');
         } catch (error) {
             // A resolved alert leaves the list, and takes this card's inline error with it.
             const currentAlert = getConflictingAlert(error);
@@ -57,25 +57,27 @@ export function AlertActions({ alert, onResolve }: AlertActionsProps): ReactElem
                         size="compact"
                         isLoading={mutation.isPending}
                         onPress={() => void acknowledgeAlert()}
-                        style={isStacked ? styles.fullWidth : styles.button}
+                        style={styles.button}
                     />
                 )}
-                <Button
-                    label="Resolve"
-                    accessibilityLabel={`Resolve: ${subject}`}
-                    variant="secondary"
-                    size="compact"
-                    onPress={onResolve}
-                    style={styles.button}
-                />
-                <IconButton
-                    icon="chatbubble-outline"
-                    label={`Message ${alert.memberName}`}
-                    variant="secondary"
-                    onPress={() =>
-                        navigation.navigate('Conversation', { memberId: alert.memberId })
-                    }
-                />
+                <View style={styles.secondaryActions}>
+                    <Button
+                        label="Resolve"
+                        accessibilityLabel={`Resolve: ${subject}`}
+                        variant="secondary"
+                        size="compact"
+                        onPress={onResolve}
+                        style={styles.button}
+                    />
+                    <IconButton
+                        icon="chatbubble-outline"
+                        label={`Message ${alert.memberName}`}
+                        variant="secondary"
+                        onPress={() =>
+                            navigation.navigate('Conversation', { memberId: alert.memberId })
+                        }
+                    />
+                </View>
             </View>
         </>
     );
@@ -83,6 +85,6 @@ export function AlertActions({ alert, onResolve }: AlertActionsProps): ReactElem
 
 const styles = StyleSheet.create({
     actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    button: { flex: 1, paddingHorizontal: spacing.xs },
-    fullWidth: { width: '100%' },
+    secondaryActions: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

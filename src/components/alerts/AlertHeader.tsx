@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
+import { Decoration } from '@/components/ui/Decoration';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/useNow';
@@ -20,7 +21,9 @@ export function AlertHeader({ alert }: AlertHeaderProps): ReactElement {
     return (
         <View style={styles.header}>
             <View style={styles.row}>
-                <Avatar name={alert.memberName} size={40} />
+                <Decoration>
+                    <Avatar name={alert.memberName} size={40} />
+                </Decoration>
                 <View style={styles.text}>
                     <Text variant="cardTitle" numberOfLines={2}>
                         {alert.memberName}

@@ -30,7 +30,7 @@ describe('a high-craving alert', () => {
         const alert = createAlert('high_craving', [['11'], ['09', { craving: 8 }]], {
             occurrenceCount: 5,
         });
-        expect(describeAlert(alert, TODAY).detail).toBe('Earlier: 8 on Jan 9 · 3 more');
+        expect(describeAlert(alert, TODAY).detail).toBe('Earlier cravings: 8 on Jan 9 · 3 more');
     });
 });
 
@@ -52,7 +52,7 @@ describe('a low-mood alert', () => {
 describe('a missed-check-in alert', () => {
     it('lists several dates', () => {
         expect(describeAlert(createAlert('missed_checkin', [['10'], ['08']]), TODAY)).toEqual({
-            summary: 'No check-in on 2 days.',
+            summary: '2 days without a check-in.',
             detail: 'Jan 10 · Jan 8',
         });
     });

@@ -41,7 +41,7 @@ function describeHighCraving(alert: Alert, latest: Occurrence, today: string): A
                 : `${formatRelativeDay(latest.localDate, today)}: ${values}`,
         detail:
             earlierEntries.length > 0
-                ? `Earlier: ${formatEntries(earlierEntries, alert.occurrenceCount - 1)}`
+                ? `Earlier cravings: ${formatEntries(earlierEntries, alert.occurrenceCount - 1)}`
                 : undefined,
     };
 }
@@ -74,7 +74,7 @@ function describeMissedCheckIn(alert: Alert, latest: Occurrence, today: string):
         return { summary: `No check-in on ${date}.` };
     }
     return {
-        summary: `No check-in on ${missedCount} days.`,
+        summary: `${missedCount} days without a check-in.`,
         detail: formatEntries(
             missedDates.map((date) => formatShortDate(date, today)),
             missedCount,

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
+import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { useCheckIns } from '@/hooks/queries/useCheckIns';
+import { radii } from '@/theme';
 import { TrendChart } from './TrendChart';
-import { TrendSkeleton } from './TrendSkeleton';
 
 interface TrendCardProps {
     memberId: string;
 }
+
+const CARD_HEIGHT = 340;
 
 /** Shows nothing for an empty or failed list: the list that shares its query explains both. */
 export function TrendCard({ memberId }: TrendCardProps): ReactElement | null {
@@ -16,7 +19,7 @@ export function TrendCard({ memberId }: TrendCardProps): ReactElement | null {
     }
     return query.isPending ? (
         <SkeletonGroup>
-            <TrendSkeleton />
+            <Skeleton height={CARD_HEIGHT} radius={radii.card} />
         </SkeletonGroup>
     ) : null;
 }

@@ -6,6 +6,7 @@ import { ChartLegend } from '@/components/charts/ChartLegend';
 import { LineChart } from '@/components/charts/LineChart';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { FilterChip } from '@/components/ui/FilterChip';
 import { SegmentedPills } from '@/components/ui/SegmentedPills';
 import { StatRow } from '@/components/ui/StatRow';
 import type { CheckInItem } from '@/hooks/queries/useCheckIns';
@@ -26,7 +27,7 @@ interface TrendChartProps {
     checkIns: readonly CheckInItem[];
     /** A control beside the legend. */
     action?: ReactNode;
-    /** For a screen that has its own segments directly above. */
+    /** Draws the range as chips inside the card, for a screen that has its own segments above. */
     isRangeInCard?: boolean;
 }
 
@@ -79,18 +80,17 @@ export function TrendChart({
     );
     const series = useMemo(() => createSeries(days), [days]);
     const { checkInCount, averages } = summarizeTrend(days);
-    const rangeControl = (
-        <SegmentedPills
-            label="Chart range"
-            options={RANGE_OPTIONS}
-            value={dayCount}
-            onChange={setDayCount}
-        />
-    );
 
     return (
         <View style={styles.trend}>
-            {!isRangeInCard && rangeControl}
+            {!isRangeInCard && (
+                <SegmentedPills
+                    label="Chart range"
+                    options={RANGE_OPTIONS}
+                    value={dayCount}
+                    onChange={setDayCount}
+                />
+            )}
             <Card>
                 <View style={styles.header}>
                     <ChartLegend series={series} />
@@ -117,7 +117,18 @@ export function TrendChart({
                         { label: 'Check-ins', value: `${checkInCount} of ${dayCount}` },
                     ]}
                 />
-                {isRangeInCard && rangeControl}
+                {isRangeInCard && (
+                    <View role="group" aria-label="Chart range" style={styles.rangeChips}>
+                        {RANGE_OPTIONS.map(({ value, label }) => (
+                            <FilterChip
+                                key={value}
+                                label={label}
+                                isSelected={value === dayCount}
+                                onPress={() => setDayCount(value)}
+                            />
+                        ))}
+                    </View>
+                )}
             </Card>
         </View>
     );
@@ -125,9 +136,15 @@ export function TrendChart({
 
 const styles = StyleSheet.create({
     trend: { gap: spacing.md },
-    header: {
+    rangeChips: {
         flexDirection: 'row',
         flexWrap: 'wrap',
+        justifyContent: 'center',
+        gap: spacing.sm,
+        marginBottom: -spacing.xs,
+    },
+    header: {
+        flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'space-between',
         gap: spacing.sm,

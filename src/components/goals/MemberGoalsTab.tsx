@@ -28,8 +28,10 @@ export function MemberGoalsTab({ memberId }: MemberGoalsTabProps): ReactElement 
 
     return (
         <>
-            <QueryError query={query} subject="the goals" />
-            {goals.length > 0 && <Button {...addAction} icon="add" size="compact" />}
+            <QueryError isFullScreen={goals.length === 0} query={query} subject="the goals" />
+            {goals.length > 0 && (
+                <Button {...addAction} icon="add" size="compact" variant="secondary" />
+            )}
             {sections.map(({ status, sectionGoals }) => (
                 <Fragment key={status}>
                     <SectionCaption title={GOAL_STATUS_LABELS[status]} />

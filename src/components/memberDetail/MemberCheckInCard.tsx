@@ -8,7 +8,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useToday';
-import { iconSizes, spacing, useIsCompactLayout } from '@/theme';
+import { iconSizes, spacing, useIsCompactLayout, useIsMinimalLayout } from '@/theme';
 import {
     describeScores,
     formatScores,
@@ -32,6 +32,7 @@ export function MemberCheckInCard({
 }: MemberCheckInCardProps): ReactElement {
     const { kind, commentCount } = checkIn;
     const isStacked = useIsCompactLayout();
+    const isMinimal = useIsMinimalLayout();
     const day = formatRelativeDay(checkIn.localDate, useToday());
     const title = isExpanded ? `${day}, ${formatTime(checkIn.updatedAt)}` : day;
     const isHighCraving = checkIn.craving >= HIGH_CRAVING_THRESHOLD;
@@ -39,6 +40,7 @@ export function MemberCheckInCard({
     const commentPill = commentCount > 0 && !isExpanded && (
         <Pill tone="accent" icon="chatbubble" label={`${commentCount}`} />
     );
+    const moodFace = <MoodFace mood={checkIn.mood} />;
     const labelParts = [
         title,
         `${kind} check-in`,
@@ -55,8 +57,9 @@ export function MemberCheckInCard({
                 onPress={onToggle}
                 style={styles.summary}
             >
+                {isMinimal && moodFace}
                 <View style={styles.row}>
-                    <MoodFace mood={checkIn.mood} />
+                    {!isMinimal && moodFace}
                     <View style={styles.content}>
                         <Text variant="cardTitle">{title}</Text>
                         <View style={styles.scores}>
@@ -88,5 +91,11 @@ const styles = StyleSheet.create({
     summary: { justifyContent: 'center', gap: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     content: { flex: 1 },
-    scores: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+    scores: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        rowGap: spacing.xs,
+        columnGap: spacing.sm,
+    },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { TrendCard } from '@/components/checkIns/TrendCard';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,6 +19,7 @@ export function MemberCheckInList({
     header,
     onRefresh,
 }: MemberCheckInListProps): ReactElement {
+    const navigation = useNavigation();
     const { query } = useCheckIns(memberId);
     const checkIns = useMemo(() => getListItems(query.data), [query.data]);
     const [expansionById, setExpansionById] = useState<Record<string, boolean>>({});
@@ -56,9 +58,14 @@ export function MemberCheckInList({
             skeleton={<SkeletonCards />}
             empty={
                 <EmptyState
-                    icon="stats-chart"
+                    isCompact
+                    icon="stats-chart-outline"
                     title="No check-ins yet."
                     message="Their mood, cravings and notes will show here after their first check-in."
+                    action={{
+                        label: 'Send a message',
+                        onPress: () => navigation.navigate('Conversation', { memberId }),
+                    }}
                 />
             }
             onRefresh={onRefresh}

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
+import { Decoration } from '@/components/ui/Decoration';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { RowFrame } from '@/components/ui/RowFrame';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/theme';
+import { spacing, useIsMinimalLayout } from '@/theme';
 import { formatMessageTime, formatUnreadCount, getSenderLabel } from '@/utils/messageText';
 
 interface ConversationRowProps {
@@ -23,6 +24,7 @@ export function ConversationRow({
 }: ConversationRowProps): ReactElement {
     const { memberId, memberName, memberStatus, lastSenderId, lastSenderName, unreadCount } =
         conversation;
+    const isMinimal = useIsMinimalLayout();
     const isUnread = unreadCount > 0;
     const title = memberStatus === 'deactivated' ? `${memberName} (deactivated)` : memberName;
     const time = formatMessageTime(conversation.lastMessageAt, now);
@@ -36,10 +38,16 @@ export function ConversationRow({
         .join(', ');
     return (
         <RowFrame label={label} onPress={onPress}>
-            <Avatar name={memberName} />
+            <Decoration>
+                <Avatar name={memberName} />
+            </Decoration>
             <View style={styles.content}>
-                <View style={styles.line}>
-                    <Text variant="cardTitle" numberOfLines={1} style={styles.fill}>
+                <View style={!isMinimal && styles.line}>
+                    <Text
+                        variant="cardTitle"
+                        numberOfLines={isMinimal ? 2 : 1}
+                        style={!isMinimal && styles.fill}
+                    >
                         {title}
                     </Text>
                     <Text

@@ -43,6 +43,7 @@ export function MemberPlaceTab({ memberId }: MemberPlaceTabProps): ReactElement 
     return (
         <QueryContent
             query={query}
+            isFullScreen
             subject="this member’s place"
             skeleton={<PlaceSessionSkeleton />}
         >

@@ -16,7 +16,7 @@ export function MemberPlanTab({ memberId }: MemberPlanTabProps): ReactElement {
     const { query, sections } = usePlan(memberId);
     const now = useNow();
     return (
-        <QueryContent query={query} subject="the plan" skeleton={<SkeletonCards />}>
+        <QueryContent query={query} isFullScreen subject="the plan" skeleton={<SkeletonCards />}>
             {({ updatedAt }) =>
                 updatedAt === null ? (
                     <EmptyState

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { SetupGuide } from '@/components/admin/SetupGuide';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { RosterFilters } from '@/hooks/queries/useRoster';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
@@ -17,7 +18,10 @@ export function RosterEmptyState({
     onClearFilters,
 }: RosterEmptyStateProps): ReactElement {
     const { user } = useCurrentUser();
-    const action = { label: 'Show all members', onPress: onClearFilters };
+    const hasNoOpenAlerts = filters.needsSupport && filters.search === '';
+    const filteredTitle = hasNoOpenAlerts ? 'No one here has an open alert.' : 'No members match.';
+    useAnnouncement(hasMembers ? filteredTitle : null);
+
     if (!hasMembers) {
         return user.role === 'admin' ? (
             <SetupGuide />
@@ -25,26 +29,18 @@ export function RosterEmptyState({
             <EmptyState
                 icon="people"
                 title="No members yet — invite someone."
-                message="Ask your program's administrator to invite members and assign them to you."
-            />
-        );
-    }
-    if (filters.needsSupport && filters.search === '') {
-        return (
-            <EmptyState
-                icon="checkmark-done"
-                tone="success"
-                title="No one here has an open alert."
-                action={action}
+                message={`Ask your program’s administrator to invite members and assign them to ${user.role === 'house_manager' ? 'your house' : 'you'}.`}
             />
         );
     }
     return (
         <EmptyState
-            icon="search"
-            title="No members match."
-            message="Try another name or filter."
-            action={action}
+            isCompact
+            icon={hasNoOpenAlerts ? 'checkmark-done' : 'search'}
+            tone={hasNoOpenAlerts ? 'success' : 'accent'}
+            title={filteredTitle}
+            message={hasNoOpenAlerts ? undefined : 'Try another name or filter.'}
+            action={{ label: 'Show all members', onPress: onClearFilters }}
         />
     );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { ALERT_APPEARANCES } from '@/components/alerts/alertAppearances';
 import { Avatar } from '@/components/ui/Avatar';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { RowFrame } from '@/components/ui/RowFrame';
@@ -11,10 +12,15 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
-import { createThemedStyles, iconSizes, radii, spacing, useIsCompactLayout } from '@/theme';
-import { formatDateTime } from '@/utils/dateFormat';
-import { MISSING_VALUE } from '@/utils/text';
-import { formatDaysSober, getDaysSober, hasCheckedInOn } from './memberStatus';
+import {
+    createThemedStyles,
+    iconSizes,
+    radii,
+    spacing,
+    useIsCompactLayout,
+    useIsMinimalLayout,
+} from '@/theme';
+import { formatDaysSober, formatLastCheckIn, getDaysSober, hasCheckedInOn } from './memberStatus';
 
 interface RosterRowProps {
     member: Schemas['Member'];
@@ -29,12 +35,15 @@ export const RosterRow = memo(function RosterRow({ member }: RosterRowProps): Re
     const { organization } = useCurrentUser();
     const today = useToday();
     const now = useNow();
-    const isStacked = useIsCompactLayout();
+    const isCompact = useIsCompactLayout();
+    const isMinimal = useIsMinimalLayout();
     const daysSober = getDaysSober(member, today);
     const isDone = hasCheckedInOn(member, today, organization.utcOffsets);
     const alertPills = member.alertTypes.map((type) => ALERT_APPEARANCES[type]);
-    const pills = alertPills.length > 0 ? alertPills : [isDone ? DONE_PILL : NOT_DONE_PILL];
-    const lastCheckIn = member.lastCheckInAt && formatDateTime(member.lastCheckInAt, now);
+    // Beside an alert's pill, a badge on the avatar shows today's status. The minimal layout omits it.
+    const hasStatusPill = alertPills.length === 0 || isMinimal;
+    const pills = hasStatusPill ? [...alertPills, isDone ? DONE_PILL : NOT_DONE_PILL] : alertPills;
+    const lastCheckIn = member.lastCheckInAt && formatLastCheckIn(member.lastCheckInAt, now);
     const labelParts = [
         member.displayName,
         ...alertPills.map(({ label }) => label),
@@ -48,32 +57,31 @@ export const RosterRow = memo(function RosterRow({ member }: RosterRowProps): Re
             label={labelParts.join(', ')}
             onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
         >
-            <View>
-                <Avatar name={member.displayName} />
-                {/* An alert takes the place of the "Done" pill, so today's status moves here. */}
-                {isDone && alertPills.length > 0 && (
-                    <View style={styles.doneBadge}>
-                        <Icon name={DONE_PILL.icon} size={iconSizes.sm} color="success" />
-                    </View>
-                )}
-            </View>
+            <Decoration>
+                <View>
+                    <Avatar name={member.displayName} />
+                    {isDone && !hasStatusPill && (
+                        <View style={styles.doneBadge}>
+                            <Icon name={DONE_PILL.icon} size={iconSizes.sm} color="success" />
+                        </View>
+                    )}
+                </View>
+            </Decoration>
             <View style={styles.content}>
                 <Text variant="cardTitle" numberOfLines={2}>
                     {member.displayName}
                 </Text>
-                <View style={styles.status}>
+                <View style={isCompact ? styles.stackedStatus : styles.status}>
                     {pills.map((pill) => (
                         <Pill key={pill.label} {...pill} />
                     ))}
                     <Text variant="caption">{lastCheckIn ?? 'No check-ins yet'}</Text>
                 </View>
-                {isStacked && <Text variant="caption">{formatDaysSober(daysSober)}</Text>}
+                {isMinimal && <Text variant="caption">{formatDaysSober(daysSober)}</Text>}
             </View>
-            {!isStacked && (
+            {!isMinimal && daysSober !== null && (
                 <View style={styles.days}>
-                    <Text variant="heading" color={daysSober === null ? 'tertiary' : 'primary'}>
-                        {daysSober?.toLocaleString('en-US') ?? MISSING_VALUE}
-                    </Text>
+                    <Text variant="heading">{daysSober.toLocaleString('en-US')}</Text>
                     <Text variant="caption">{daysSober === 1 ? 'day' : 'days'}</Text>
                 </View>
             )}
@@ -90,6 +98,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
         backgroundColor: colors.cardBackground,
     },
     content: { flex: 1, gap: spacing.xxs },
-    status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+    status: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        rowGap: spacing.xs,
+        columnGap: spacing.sm,
+    },
+    stackedStatus: { gap: spacing.xs },
     days: { alignItems: 'flex-end' },
 }));

@@ -39,7 +39,7 @@ export function MemberDetailScreen({
                 <ScrollContent>
                     <EmptyState
                         icon="person-remove"
-                        title="This member isn't on your roster."
+                        title="This member isn’t on your roster."
                         message="They may have moved to another coach or house."
                         action={{ label: 'Go back', onPress: () => navigation.goBack() }}
                     />

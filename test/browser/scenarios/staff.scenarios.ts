@@ -7,6 +7,13 @@ async function openMember({ page }, name) {
     await page.getByRole('button', { name: new RegExp(`^${name}.*check-in`) }).click();
 }
 
+function openMemberTab(memberName, tabName) {
+    return async (context) => {
+        await openMember(context, memberName);
+        await context.page.getByRole('tab', { name: tabName }).click();
+    };
+}
+
 async function openResolveForm(context) {
     await openAlerts(context);
     await context.page.getByRole('button', { name: /^Resolve: Marcus/ }).click();
@@ -21,6 +28,7 @@ async function openCommentForm(context) {
 
 defineScenarios('roster', [
     { name: 'list', login: 'maya' },
+    { name: 'house-manager', login: 'grace' },
     { name: 'administrator', login: 'renee', height: 2300 },
     {
         name: 'needs-support',
@@ -53,6 +61,29 @@ defineScenarios('alerts', [
         async steps(context) {
             await openAlerts(context);
             await context.page.getByRole('tab', { name: 'Resolved' }).click();
+        },
+    },
+    {
+        name: 'acknowledged',
+        login: 'dev',
+        async steps(context) {
+            await openAlerts(context);
+            await context.page
+                .getByRole('button', { name: /^Acknowledge/ })
+                .first()
+                .click();
+        },
+    },
+    {
+        name: 'acknowledge-offline',
+        login: 'maya',
+        state: 'offline',
+        async steps(context) {
+            await openAlerts(context);
+            await context.page
+                .getByRole('button', { name: /^Acknowledge/ })
+                .first()
+                .click();
         },
     },
     { name: 'resolve-form', login: 'maya', steps: openResolveForm },
@@ -88,6 +119,15 @@ defineScenarios('member-detail', [
         steps: (context) => openMember(context, 'Max'),
     },
     { name: 'empty', login: 'renee', steps: (context) => openMember(context, 'Noah') },
+    { name: 'goals-empty', login: 'maya', steps: openMemberTab('Noah', 'Goals') },
+    { name: 'goals-long-text', login: 'maya', steps: openMemberTab('Max', 'Goals') },
+    { name: 'plan-empty', login: 'maya', steps: openMemberTab('Noah', 'Plan') },
+    {
+        name: 'offline',
+        login: 'maya',
+        state: 'offline',
+        steps: ({ page }) => page.getByRole('button', { name: /^Marcus.*check-in/ }).click(),
+    },
     { name: 'comment-form', login: 'maya', steps: openCommentForm },
     {
         name: 'commented',

@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
+import { PersonHeader } from '@/components/memberDetail/PersonHeader';
 import { PersonDeletionRows } from '@/components/privacy/PersonDeletionRows';
-import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionCaption } from '@/components/ui/SectionCaption';
-import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { spacing } from '@/theme';
 import { PersonPills } from '../people/PersonPills';
 import { AssignmentSection } from './AssignmentSection';
 import { InviteCard } from './InviteCard';
@@ -26,22 +23,13 @@ export function PersonDetail({ person }: PersonDetailProps): ReactElement {
     const isDeactivated = person.status === 'deactivated';
     return (
         <>
-            <View style={styles.header}>
-                <Avatar
-                    name={person.displayName}
-                    size={56}
-                    tone={isDeactivated ? 'neutral' : undefined}
-                />
-                <View style={styles.identity}>
-                    <Text variant="heading" role="heading">
-                        {person.displayName}
-                    </Text>
-                    <Text variant="secondary" selectable>
-                        {person.email}
-                    </Text>
-                    <PersonPills person={person} />
-                </View>
-            </View>
+            <PersonHeader
+                name={person.displayName}
+                subtitle={person.email}
+                isDeactivated={isDeactivated}
+            >
+                <PersonPills person={person} />
+            </PersonHeader>
             {person.status === 'invited' && person.invite && <InviteCard invite={person.invite} />}
             {person.role === 'member' && person.status !== 'invited' && (
                 <RowGroup>
@@ -66,13 +54,3 @@ export function PersonDetail({ person }: PersonDetailProps): ReactElement {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    header: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.md,
-        marginBottom: spacing.xs,
-    },
-    identity: { flex: 1 },
-});
