@@ -171,3 +171,22 @@ it('shows a member a comment offline that they never opened online', async () =>
 
     expect(await screen.findByText(COMMENT)).toBeOnTheScreen();
 });
+
+it("leads from a member's open alert to the Alerts tab", async () => {
+    const { member, coach } = await server.createProgram();
+    await saveTodayCheckIn(member, { craving: 9 });
+    await openMemberDetail(coach);
+
+    await pressButton('Go to Alerts');
+
+    expect(await screen.findByRole('button', { name: /^Acknowledge: Jordan/ })).toBeOnTheScreen();
+});
+
+it('offers the conversation for a member without check-ins', async () => {
+    const { coach } = await server.createProgram();
+    await openMemberDetail(coach);
+
+    await pressButton('Send a message');
+
+    expect(await screen.findByLabelText('Message Jordan')).toBeOnTheScreen();
+});

@@ -40,7 +40,7 @@ export const RosterRow = memo(function RosterRow({ member }: RosterRowProps): Re
     const daysSober = getDaysSober(member, today);
     const isDone = hasCheckedInOn(member, today, organization.utcOffsets);
     const alertPills = member.alertTypes.map((type) => ALERT_APPEARANCES[type]);
-    // Beside an alert's pill, a badge on the avatar shows today's status. The minimal layout omits it.
+    // A badge on the avatar replaces the status pill beside an alert, if the layout has an avatar.
     const hasStatusPill = alertPills.length === 0 || isMinimal;
     const pills = hasStatusPill ? [...alertPills, isDone ? DONE_PILL : NOT_DONE_PILL] : alertPills;
     const lastCheckIn = member.lastCheckInAt && formatLastCheckIn(member.lastCheckInAt, now);
