@@ -13,7 +13,7 @@ export function RootNavigator(): ReactElement {
     const { currentUser } = useSession();
     const { link, clearLink } = useIncomingLink();
     // Announced here because every mounted screen has its own offline banner.
-    useAnnouncement(useIsOnline() ? null : "You're offline.");
+    useAnnouncement(useIsOnline() ? null : 'You’re offline.');
 
     return (
         <View role="main" style={styles.root}>

@@ -28,7 +28,7 @@ export function SignedInLinkDialog({ link, onCancel }: SignedInLinkDialogProps):
                     ? 'Sign out to use this invite'
                     : 'Sign out to reset a password'
             }
-            message={`You're signed in as ${user.displayName}. Sign out in Account, and we'll open the link for you.`}
+            message={`You’re signed in as ${user.displayName}. Sign out in Account, and we’ll open the link for you.`}
             confirmLabel="Go to Account"
             cancelLabel="Stay signed in"
             onConfirm={openAccount}

@@ -65,7 +65,13 @@ export function TabBarItem({
 }
 
 const styles = StyleSheet.create({
-    item: { flex: 1, alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
+    item: {
+        flex: 1,
+        alignItems: 'center',
+        paddingHorizontal: spacing.xxs,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.xs,
+    },
     compactLabel: { fontSize: 11, letterSpacing: -0.2 },
     badge: { position: 'absolute', top: -spacing.xs, left: spacing.lg },
 });

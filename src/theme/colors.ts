@@ -1,13 +1,15 @@
 const sharedColors = {
     buttonFill: '#0b66f0',
     badgeFill: '#d12f3f',
-    /** Text and icons on `buttonFill`, `badgeFill` and the sober-day gradient. */
+    /** Text and icons on `buttonFill`, `badgeFill`, `toastFill` and the sober-day gradient. */
     onFillText: '#ffffff',
     soberCardStart: '#0b5fe0',
     soberCardEnd: '#1b2260',
     soberCardRing: '#8fe6ff',
     /** The ring's track and the milestone pill on the sober-day gradient. */
     soberCardOverlay: '#ffffff24',
+    /** Dark in both themes, so that a toast stands out from the cards below it. */
+    toastFill: '#2b3542',
     moodFeatures: '#10151c',
     scrimColor: '#000000a3',
 };

@@ -13,4 +13,5 @@ export {
 } from './tokens';
 export { useHasLargeText } from './useHasLargeText';
 export { useIsCompactLayout } from './useIsCompactLayout';
+export { useIsMinimalLayout } from './useIsMinimalLayout';
 export { useTheme } from './useTheme';

@@ -11,8 +11,12 @@ export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 28 };
 /** In milliseconds. */
 export const durations = { short: 150, medium: 240, long: 700 };
 
-/** Values for `maxFontSizeMultiplier`. Bars have a fixed height, so their text grows less. */
-export const fontScaleLimits = { content: 2, bar: 1.2 };
+/**
+ * Values for `maxFontSizeMultiplier`. Bars have a fixed height, so their text grows less. Headings
+ * and figures stop at about 36 points, where a long word still fits a narrow phone. Segments take
+ * `display` too, which keeps three on one line.
+ */
+export const fontScaleLimits = { content: 2, heading: 1.8, display: 1.5, bar: 1.2 };
 
 const tabular: TextStyle = { fontVariant: ['tabular-nums'] };
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
+import { Decoration } from '@/components/ui/Decoration';
 import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { spacing } from '@/theme';
@@ -12,7 +13,9 @@ export function ProfileHeader(): ReactElement {
     const { user, organization } = useCurrentUser();
     return (
         <View style={styles.header}>
-            <Avatar name={user.displayName} size={AVATAR_SIZE} tone="accent" />
+            <Decoration>
+                <Avatar name={user.displayName} size={AVATAR_SIZE} tone="accent" />
+            </Decoration>
             <View style={styles.text}>
                 <Text variant="header">{user.displayName}</Text>
                 <Text variant="secondary">

@@ -24,7 +24,12 @@ export function LinkStatus({ title, subject, query, action }: LinkStatusProps): 
                 {problem ? (
                     <EmptyState {...problem} action={action} />
                 ) : (
-                    <QueryContent query={query} subject={subject} skeleton={<SkeletonCards />}>
+                    <QueryContent
+                        isFullScreen
+                        query={query}
+                        subject={subject}
+                        skeleton={<SkeletonCards />}
+                    >
                         {() => null}
                     </QueryContent>
                 )}

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Decoration } from '@/components/ui/Decoration';
 import { Icon } from '@/components/ui/Icon';
 import { MoodFace } from '@/components/ui/MoodFace';
 import { Pill } from '@/components/ui/Pill';
 import { RowFrame } from '@/components/ui/RowFrame';
 import { Text } from '@/components/ui/Text';
 import type { CheckInItem } from '@/hooks/queries/useCheckIns';
-import { iconSizes, spacing, useHasLargeText } from '@/theme';
+import { iconSizes, spacing, useHasLargeText, useIsMinimalLayout } from '@/theme';
 import { CHECK_IN_TITLES, describeScores, formatScores } from '@/utils/checkIns';
 import { formatShortDate, formatWeekdayDate } from '@/utils/dateFormat';
 import { formatCount } from '@/utils/text';
@@ -30,6 +31,7 @@ export function CheckInRow({ checkIn, today, onPress }: CheckInRowProps): ReactE
     const isWeekly = kind === 'weekly';
     const syncPill = SYNC_PILLS[checkIn.syncState];
     const hasLargeText = useHasLargeText();
+    const isMinimal = useIsMinimalLayout();
     const commentPill = commentCount > 0 && (
         <Pill tone="accent" icon="chatbubble" label={`${commentCount}`} />
     );
@@ -43,7 +45,7 @@ export function CheckInRow({ checkIn, today, onPress }: CheckInRowProps): ReactE
 
     return (
         <RowFrame label={label.filter(Boolean).join(', ')} onPress={onPress}>
-            <MoodFace mood={checkIn.mood} />
+            <MoodFace mood={checkIn.mood} size={isMinimal ? iconSizes.xl : undefined} />
             <View style={styles.text}>
                 <Text variant="cardTitle">{isWeekly ? CHECK_IN_TITLES.weekly : day}</Text>
                 <Text variant="secondary">
@@ -55,7 +57,9 @@ export function CheckInRow({ checkIn, today, onPress }: CheckInRowProps): ReactE
                 {syncPill && <Pill {...syncPill} style={styles.syncPill} />}
             </View>
             {!hasLargeText && commentPill}
-            <Icon name="chevron-forward" size={iconSizes.sm} color="tertiary" />
+            <Decoration>
+                <Icon name="chevron-forward" size={iconSizes.sm} color="tertiary" />
+            </Decoration>
         </RowFrame>
     );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { Divider } from '@/components/ui/Divider';
 import { MoodFace } from '@/components/ui/MoodFace';
 import { StatRow } from '@/components/ui/StatRow';
@@ -32,7 +33,9 @@ export function CheckInSummary({ checkIn }: CheckInSummaryProps): ReactElement {
         <>
             <Card>
                 <View style={styles.header}>
-                    <MoodFace mood={checkIn.mood} size={FACE_SIZE} />
+                    <Decoration>
+                        <MoodFace mood={checkIn.mood} size={FACE_SIZE} />
+                    </Decoration>
                     <View style={styles.title}>
                         <Text variant="heading" role="heading">
                             {formatWeekdayDate(checkIn.localDate, today)}

@@ -40,6 +40,7 @@ export function ExistingGoal({ memberId, goalId }: ExistingGoalProps): ReactElem
         <StackFrame title="Goal" dismissal="close">
             <ScrollContent>
                 <QueryContent
+                    isFullScreen
                     query={settledQuery}
                     subject="this goal"
                     skeleton={<SkeletonCards count={1} />}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { FieldError } from '@/components/ui/FieldError';
 import type { IconName } from '@/components/ui/Icon';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -35,7 +36,9 @@ export function CallCard({
     return (
         <Card>
             <View style={styles.header}>
-                <IconCircle icon={icon} tone="notice" size={sizes.touchTarget} />
+                <Decoration>
+                    <IconCircle icon={icon} tone="notice" size={sizes.touchTarget} />
+                </Decoration>
                 <RowText title={title} subtitle={description} isProminent />
             </View>
             <Button

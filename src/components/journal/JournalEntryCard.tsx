@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { WithSyncState } from '@/outbox/overlay';
-import { createThemedStyles, spacing } from '@/theme';
+import { createThemedStyles, spacing, useIsMinimalLayout } from '@/theme';
 import { formatLongDate } from '@/utils/dateFormat';
 import { parseLocalDate } from '@/utils/localDates';
 import { getExcerpt, splitAtMatches } from '@/utils/textSearch';
@@ -29,6 +29,7 @@ export function JournalEntryCard({
 }: JournalEntryCardProps): ReactElement {
     const styles = useStyles();
     const navigation = useNavigation();
+    const isMinimal = useIsMinimalLayout();
     const date = parseLocalDate(localDate);
     const excerpt = getExcerpt(entry.text, searchPatterns[0]);
 
@@ -37,13 +38,13 @@ export function JournalEntryCard({
             <Touchable
                 label={`${formatLongDate(localDate)}, ${excerpt}`}
                 onPress={() => navigation.navigate('JournalEntryForm', { entryId: entry.id })}
-                style={styles.content}
+                style={[styles.content, !isMinimal && styles.horizontal]}
             >
-                <View style={styles.date}>
+                <View style={isMinimal ? styles.dateLine : styles.dateColumn}>
                     <Text variant="heading">{date.getDate()}</Text>
                     <Text variant="caption">{format(date, 'EEE')}</Text>
                 </View>
-                <Text numberOfLines={EXCERPT_LINE_COUNT} style={styles.excerpt}>
+                <Text numberOfLines={EXCERPT_LINE_COUNT} style={!isMinimal && styles.excerpt}>
                     {splitAtMatches(excerpt, searchPatterns).map((part, index) =>
                         index % 2 === 0 ? (
                             part
@@ -55,21 +56,23 @@ export function JournalEntryCard({
                     )}
                 </Text>
             </Touchable>
-            <JournalSyncStatus kind="journal" record={entry} style={styles.status} />
+            <JournalSyncStatus
+                kind="journal"
+                record={entry}
+                style={[styles.status, !isMinimal && styles.indented]}
+            />
         </Card>
     );
 }
 
 const useStyles = createThemedStyles(({ tints }) => ({
     card: { gap: 0, padding: 0 },
-    content: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg },
-    date: { alignItems: 'center', minWidth: DATE_COLUMN_WIDTH, marginTop: -spacing.xxs },
+    content: { columnGap: spacing.md, padding: spacing.lg },
+    horizontal: { flexDirection: 'row' },
+    dateLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+    dateColumn: { alignItems: 'center', minWidth: DATE_COLUMN_WIDTH, marginTop: -spacing.xxs },
     excerpt: { flex: 1 },
     match: { backgroundColor: tints.warning },
-    status: {
-        marginTop: -spacing.sm,
-        paddingBottom: spacing.lg,
-        paddingLeft: spacing.lg + DATE_COLUMN_WIDTH + spacing.md,
-        paddingRight: spacing.lg,
-    },
+    status: { marginTop: -spacing.sm, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg },
+    indented: { marginLeft: DATE_COLUMN_WIDTH + spacing.md },
 }));

@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing } from '@/theme';
@@ -12,9 +12,14 @@ interface FormFrameProps extends StackHeaderProps {
     children: ReactNode;
 }
 
+/** With large text, an error in the footer can be taller than the screen. */
+const MAX_FOOTER_HEIGHT_RATIO = 0.55;
+
 export function FormFrame({ footer, children, ...headerProps }: FormFrameProps): ReactElement {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const { height: windowHeight } = useWindowDimensions();
+    const footerRef = useRef<ScrollView>(null);
     const [footerHeight, setFooterHeight] = useState(0);
     return (
         <StackFrame {...headerProps}>
@@ -28,12 +33,20 @@ export function FormFrame({ footer, children, ...headerProps }: FormFrameProps):
             </KeyboardAwareScrollView>
             {/* The open keyboard covers the home indicator, so the offset cancels that inset. */}
             <KeyboardStickyView offset={{ opened: insets.bottom }}>
-                <View
+                <ScrollView
+                    ref={footerRef}
+                    keyboardShouldPersistTaps="handled"
+                    alwaysBounceVertical={false}
+                    onContentSizeChange={() => footerRef.current?.scrollToEnd({ animated: false })}
                     onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-                    style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+                    style={[styles.footer, { maxHeight: windowHeight * MAX_FOOTER_HEIGHT_RATIO }]}
+                    contentContainerStyle={[
+                        styles.footerContent,
+                        { paddingBottom: insets.bottom + spacing.md },
+                    ]}
                 >
                     {footer}
-                </View>
+                </ScrollView>
             </KeyboardStickyView>
         </StackFrame>
     );
@@ -41,10 +54,8 @@ export function FormFrame({ footer, children, ...headerProps }: FormFrameProps):
 
 const useStyles = createThemedStyles(({ colors }) => ({
     content: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter },
+    footerContent: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
     footer: {
-        gap: spacing.sm,
-        paddingTop: spacing.md,
-        paddingHorizontal: spacing.gutter,
         borderTopWidth: sizes.border,
         borderTopColor: colors.borderColor,
         backgroundColor: colors.screenBackground,

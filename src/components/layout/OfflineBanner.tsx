@@ -29,8 +29,8 @@ export function OfflineBanner({ style }: OfflineBannerProps): ReactElement | nul
                 style={styles.message}
             >
                 {isMember
-                    ? "You're offline. Your changes are saved on this phone."
-                    : "You're offline. Some things need a connection."}
+                    ? 'You’re offline. Your changes are saved on this phone.'
+                    : 'You’re offline. Some things need a connection.'}
             </Text>
         </View>
     );

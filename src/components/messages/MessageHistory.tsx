@@ -5,8 +5,8 @@ import type { Message } from '@/api/realtimeClient';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { InlineError } from '@/components/ui/InlineError';
+import { QueryContent } from '@/components/ui/QueryContent';
 import { QueryError } from '@/components/ui/QueryError';
-import { QueryFallback } from '@/components/ui/QueryFallback';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useMarkMessagesRead } from '@/hooks/mutations/useMarkMessagesRead';
 import { useMessages } from '@/hooks/queries/useMessages';
@@ -72,21 +72,24 @@ export function MessageHistory({ memberId, empty }: MessageHistoryProps): ReactE
                 />
             );
         }
-        return query.data ? (
-            empty
-        ) : (
-            <QueryFallback
-                isError={query.isError}
+        return (
+            <QueryContent
+                isFullScreen
+                query={query}
                 subject={SUBJECT}
                 skeleton={<ThreadSkeleton />}
-            />
+            >
+                {() => empty}
+            </QueryContent>
         );
     }
 
     return (
         <>
             <View style={styles.error}>
-                {!isOutOfScope && <QueryError query={query} subject={SUBJECT} />}
+                {items.length > 0 && !isOutOfScope && (
+                    <QueryError query={query} subject={SUBJECT} />
+                )}
                 {storageError !== null && <InlineError message={getErrorMessage(storageError)} />}
             </View>
             {items.length > 0 ? (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
+import { Decoration } from '@/components/ui/Decoration';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { ThreadItem } from '@/outbox/threadItems';
@@ -29,11 +30,13 @@ export function MessageRow({ item, today, ...actions }: MessageRowProps): ReactE
                 <Pill label={formatRelativeDay(separatorDate, today)} style={styles.day} />
             )}
             <View style={styles.row}>
-                <Avatar
-                    name={senderName ?? ''}
-                    size={MESSAGE_AVATAR_SIZE}
-                    tone={isOwn ? 'accent' : undefined}
-                />
+                <Decoration>
+                    <Avatar
+                        name={senderName ?? ''}
+                        size={MESSAGE_AVATAR_SIZE}
+                        tone={isOwn ? 'accent' : undefined}
+                    />
+                </Decoration>
                 <View style={styles.content}>
                     <Text variant="caption" style={styles.byline}>
                         <Text variant="secondaryStrong">{getSenderLabel(senderName, isOwn)}</Text>

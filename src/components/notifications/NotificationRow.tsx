@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Schemas } from '@/api/types';
+import { Decoration } from '@/components/ui/Decoration';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { RowFrame } from '@/components/ui/RowFrame';
 import { Text } from '@/components/ui/Text';
@@ -29,7 +30,9 @@ export function NotificationRow({
     const isUnread = notification.readAt === null;
     return (
         <RowFrame label={`${title}, ${age}${isUnread ? ', unread' : ''}`} onPress={onPress}>
-            <IconCircle icon={icon} tone={tone} size={40} />
+            <Decoration>
+                <IconCircle icon={icon} tone={tone} size={40} />
+            </Decoration>
             <View style={styles.text}>
                 <Text variant={isUnread ? 'bodyStrong' : 'body'}>{title}</Text>
                 <Text variant="secondary">{age}</Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { RowFrame } from '@/components/ui/RowFrame';
 import { RowText } from '@/components/ui/RowText';
@@ -40,7 +41,9 @@ export function PlaceSessionCard({ session }: PlaceSessionCardProps): ReactEleme
             <View style={styles.content}>
                 <View style={styles.summary}>
                     <View style={styles.heading}>
-                        <IconCircle icon="location" tone="notice" size={40} />
+                        <Decoration>
+                            <IconCircle icon="location" tone="notice" size={40} />
+                        </Decoration>
                         <RowText
                             isProminent
                             title={label}

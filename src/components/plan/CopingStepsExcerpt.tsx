@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePlan } from '@/hooks/queries/usePlan';
@@ -13,6 +14,7 @@ const EMPTY_TEXT = 'Add the steps that help you, and they’ll be here on a hard
 export function CopingStepsExcerpt(): ReactElement | null {
     const styles = useStyles();
     const navigation = useNavigation();
+    const { fontScale } = useWindowDimensions();
     const section = usePlan().sections.find(({ name }) => name === 'copingSteps');
     if (!section) {
         return null;
@@ -28,7 +30,7 @@ export function CopingStepsExcerpt(): ReactElement | null {
             <Text variant="captionStrong" color="secondary">
                 {caption}
             </Text>
-            <Text numberOfLines={MAXIMUM_LINE_COUNT}>{text}</Text>
+            <Text numberOfLines={Math.round(MAXIMUM_LINE_COUNT * fontScale)}>{text}</Text>
         </Touchable>
     );
 }

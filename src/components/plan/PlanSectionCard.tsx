@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RecordSyncStatus } from '@/components/sync/RecordSyncStatus';
 import { Card } from '@/components/ui/Card';
+import { Decoration } from '@/components/ui/Decoration';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Text } from '@/components/ui/Text';
@@ -23,7 +24,9 @@ export function PlanSectionCard({ section, onEdit }: PlanSectionCardProps): Reac
     return (
         <Card>
             <View style={styles.header}>
-                <IconCircle icon={icon} tone={tone} size={32} />
+                <Decoration>
+                    <IconCircle icon={icon} tone={tone} size={32} />
+                </Decoration>
                 <Text variant="cardTitle" role="heading" style={styles.title}>
                     {title}
                 </Text>

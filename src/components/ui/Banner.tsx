@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, useIsCompactLayout, useTheme, type Tone } from '@/theme';
 import { Button } from './Button';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -31,7 +32,9 @@ export function Banner({
             ]}
         >
             <View style={[styles.content, !isStacked && styles.fill]}>
-                <Icon name={icon} color={tone} />
+                <Decoration>
+                    <Icon name={icon} color={tone} />
+                </Decoration>
                 <View style={styles.fill}>
                     <Text variant={message ? 'bodyStrong' : 'secondaryStrong'} color={tone}>
                         {title}

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, useTheme, type ForegroundColor } from '@/theme';
+import {
+    createThemedStyles,
+    radii,
+    sizes,
+    spacing,
+    useIsMinimalLayout,
+    useTheme,
+    type ForegroundColor,
+} from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -41,6 +49,7 @@ export function Button({
 }: ButtonProps): ReactElement {
     const styles = useStyles();
     const { foregrounds } = useTheme();
+    const isMinimal = useIsMinimalLayout();
     const color = LABEL_COLORS[variant];
 
     return (
@@ -53,12 +62,13 @@ export function Button({
                 styles.button,
                 styles[size],
                 styles[variant],
+                isMinimal && styles.minimal,
                 isLoading && styles.loading,
                 style,
             ]}
         >
             {isLoading && <ActivityIndicator aria-hidden color={foregrounds[color]} />}
-            {!isLoading && icon && <Icon name={icon} color={color} />}
+            {!isLoading && !isMinimal && icon && <Icon name={icon} color={color} />}
             <Text
                 variant={size === 'compact' ? 'link' : 'bodyStrong'}
                 color={color}
@@ -82,6 +92,7 @@ const useStyles = createThemedStyles(({ colors, tints, isDark }) => ({
     },
     regular: { minHeight: sizes.control, paddingHorizontal: spacing.xl },
     compact: { paddingHorizontal: spacing.lg },
+    minimal: { paddingHorizontal: spacing.md },
     primary: { backgroundColor: colors.buttonFill },
     secondary: { backgroundColor: colors.elevatedBackground },
     surface: { backgroundColor: isDark ? colors.screenBackground : colors.cardBackground },

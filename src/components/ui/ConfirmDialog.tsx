@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { createThemedStyles, durations, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, durations, radii, sizes, spacing, useIsMinimalLayout } from '@/theme';
 import { Button } from './Button';
 import { InlineError } from './InlineError';
 import { ModalLayer } from './ModalLayer';
@@ -37,6 +37,7 @@ export function ConfirmDialog({
     children,
 }: ConfirmDialogProps): ReactElement | null {
     const styles = useStyles();
+    const isMinimal = useIsMinimalLayout();
     if (!isVisible) {
         return null;
     }
@@ -44,7 +45,7 @@ export function ConfirmDialog({
         <Portal>
             <ModalLayer role="alertdialog" label={title} alignment="center" onDismiss={onCancel}>
                 <Animated.View entering={FadeIn.duration(durations.short)} style={styles.dialog}>
-                    <OverlayScrollView contentStyle={styles.content}>
+                    <OverlayScrollView contentStyle={[styles.content, isMinimal && styles.minimal]}>
                         <Text variant="heading" role="heading">
                             {title}
                         </Text>
@@ -80,5 +81,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
         backgroundColor: colors.cardBackground,
     },
     content: { gap: spacing.sm, padding: spacing.xl },
+    minimal: { padding: spacing.lg },
     actions: { gap: spacing.sm, marginTop: spacing.md },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, useTheme, type Tone } from '@/theme';
+import { radii, spacing, useIsMinimalLayout, useTheme, type Tone } from '@/theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -11,7 +11,7 @@ interface EmptyStateProps {
     title: string;
     message?: string;
     tone?: Tone;
-    action?: { label: string; onPress: () => void };
+    action?: { label: string; onPress: () => void; isLoading?: boolean };
     /** A smaller form, for a card or for a tab inside a screen. */
     isCompact?: boolean;
 }
@@ -25,16 +25,22 @@ export function EmptyState({
     isCompact = false,
 }: EmptyStateProps): ReactElement {
     const { tints } = useTheme();
+    const isMinimal = useIsMinimalLayout();
     return (
-        <View style={[styles.container, !isCompact && styles.fill]}>
-            <View
-                style={[
-                    styles.halo,
-                    { backgroundColor: tints[tone], padding: isCompact ? spacing.sm : spacing.lg },
-                ]}
-            >
-                <IconCircle icon={icon} tone={tone} size={isCompact ? 52 : 84} />
-            </View>
+        <View style={[styles.container, !isCompact && styles.fill, isMinimal && styles.minimal]}>
+            {!isMinimal && (
+                <View
+                    style={[
+                        styles.halo,
+                        {
+                            backgroundColor: tints[tone],
+                            padding: isCompact ? spacing.sm : spacing.lg,
+                        },
+                    ]}
+                >
+                    <IconCircle icon={icon} tone={tone} size={isCompact ? 52 : 84} />
+                </View>
+            )}
             <Text variant={isCompact ? 'cardTitle' : 'heading'} role="heading" align="center">
                 {title}
             </Text>
@@ -57,6 +63,7 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.xl,
     },
     fill: { flexGrow: 1 },
+    minimal: { paddingHorizontal: 0 },
     halo: { marginBottom: spacing.sm, borderRadius: radii.pill },
     message: { maxWidth: 300 },
     action: { marginTop: spacing.md },

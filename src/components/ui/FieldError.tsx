@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { iconSizes, spacing } from '@/theme';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -13,7 +14,9 @@ export function FieldError({ message }: FieldErrorProps): ReactElement {
     useAnnouncement(message);
     return (
         <View role="alert" style={styles.error}>
-            <Icon name="alert-circle" size={iconSizes.sm} color="error" />
+            <Decoration>
+                <Icon name="alert-circle" size={iconSizes.sm} color="error" />
+            </Decoration>
             <Text variant="secondary" color="error" style={styles.message}>
                 {message}
             </Text>

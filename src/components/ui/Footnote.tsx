@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { iconSizes, spacing } from '@/theme';
+import { Decoration } from './Decoration';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -12,7 +13,9 @@ interface FootnoteProps {
 export function Footnote({ icon, text }: FootnoteProps): ReactElement {
     return (
         <View style={styles.footnote}>
-            <Icon name={icon} size={iconSizes.sm} color="tertiary" />
+            <Decoration>
+                <Icon name={icon} size={iconSizes.sm} color="tertiary" />
+            </Decoration>
             <Text variant="caption" style={styles.text}>
                 {text}
             </Text>

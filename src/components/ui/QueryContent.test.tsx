@@ -31,7 +31,7 @@ describe('QueryContent', () => {
 
     it('keeps cached content below a refresh error', () => {
         renderQuery({ data: 'Call my sister', isError: true });
-        expect(screen.getByText("We couldn't refresh your goals.")).toBeOnTheScreen();
+        expect(screen.getByText('We couldn’t refresh your goals.')).toBeOnTheScreen();
         expect(screen.getByText('Call my sister')).toBeOnTheScreen();
     });
 

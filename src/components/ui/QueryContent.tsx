@@ -4,9 +4,11 @@ import { QueryFallback } from './QueryFallback';
 
 interface QueryContentProps<Data> {
     query: QueryStatus<Data>;
-    /** Completes "We couldn't load …", for example "your goals". */
+    /** Completes "We couldn’t load …", for example "your goals". */
     subject: string;
     skeleton?: ReactNode;
+    /** True where nothing else would fill the screen while `query` has no data. */
+    isFullScreen?: boolean;
     children: (data: Data) => ReactNode;
 }
 
@@ -14,11 +16,12 @@ export function QueryContent<Data>({
     query,
     subject,
     skeleton,
+    isFullScreen,
     children,
 }: QueryContentProps<Data>): ReactElement {
     return (
         <>
-            <QueryError query={query} subject={subject} />
+            <QueryError query={query} subject={subject} isFullScreen={isFullScreen} />
             {query.data === undefined ? (
                 <QueryFallback isError={query.isError} subject={subject} skeleton={skeleton} />
             ) : (

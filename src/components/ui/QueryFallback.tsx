@@ -24,7 +24,7 @@ export function QueryFallback({
                 icon="cloud-offline-outline"
                 tone="warning"
                 title="No connection"
-                message={`We'll load ${subject} when you're back online.`}
+                message={`We’ll load ${subject} when you’re back online.`}
             />
         );
     }

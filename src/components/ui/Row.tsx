@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { iconSizes } from '@/theme';
+import { iconSizes, useIsMinimalLayout } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { RowFrame } from './RowFrame';
 import { RowText } from './RowText';
@@ -11,6 +11,7 @@ interface RowProps {
     subtitle?: string;
     value?: string;
     icon?: IconName;
+    /** Decorative: like `icon`, it is omitted when very large text needs the width. */
     leading?: ReactNode;
     /** Must hold no control when `onPress` is set, because controls cannot nest. */
     trailing?: ReactNode;
@@ -36,13 +37,19 @@ export function Row({
     isDisabled,
     accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
 }: RowProps): ReactElement {
+    const isMinimal = useIsMinimalLayout();
     const color = isDestructive ? 'error' : undefined;
     const content = (
         <>
-            {icon && <Icon name={icon} color={color} />}
-            {leading}
-            <RowText title={title} subtitle={subtitle} color={color} isProminent={isProminent} />
-            {value ? (
+            {icon && !isMinimal && <Icon name={icon} color={color} />}
+            {!isMinimal && leading}
+            <RowText
+                title={title}
+                subtitle={isMinimal ? [subtitle, value].filter(Boolean).join('\n') : subtitle}
+                color={color}
+                isProminent={isProminent}
+            />
+            {value && !isMinimal ? (
                 <Text variant="secondary" align="right" style={styles.value}>
                     {value}
                 </Text>

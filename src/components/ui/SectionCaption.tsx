@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing, typography } from '@/theme';
+import { sizes, spacing, typography, useIsMinimalLayout } from '@/theme';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 
@@ -10,9 +10,20 @@ interface SectionCaptionProps {
 }
 
 export function SectionCaption({ title, action }: SectionCaptionProps): ReactElement {
+    const isMinimal = useIsMinimalLayout();
     return (
-        <View style={[styles.caption, action && styles.withAction]}>
-            <Text variant="overline" role="heading" style={styles.title}>
+        <View
+            style={[
+                styles.caption,
+                isMinimal && styles.wrapping,
+                action && !isMinimal && styles.withAction,
+            ]}
+        >
+            <Text
+                variant="overline"
+                role="heading"
+                style={isMinimal ? styles.wrappingTitle : styles.title}
+            >
                 {title}
             </Text>
             {action && <LinkButton {...action} />}
@@ -36,4 +47,6 @@ const styles = StyleSheet.create({
         marginBottom: spacing.xxs - ACTION_OVERHANG,
     },
     title: { flex: 1 },
+    wrapping: { flexWrap: 'wrap', rowGap: 0 },
+    wrappingTitle: { flexGrow: 1, flexShrink: 1 },
 });

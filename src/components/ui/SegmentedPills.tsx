@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing } from '@/theme';
+import { createThemedStyles, fontScaleLimits, radii, spacing } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useSelectionHandler } from './useSelectionHandler';
@@ -39,6 +39,7 @@ export function SegmentedPills<Value extends string | number>({
                                 variant="secondaryStrong"
                                 color={isSelected ? 'onFill' : 'secondary'}
                                 align="center"
+                                maxFontSizeMultiplier={fontScaleLimits.display}
                             >
                                 {option.label}
                             </Text>
@@ -61,8 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pill: {
         flexGrow: 1,
         justifyContent: 'center',
-        paddingHorizontal: spacing.sm,
-        paddingVertical: spacing.xs,
+        padding: spacing.xs,
         borderRadius: radii.hero,
     },
     selected: { backgroundColor: colors.buttonFill },

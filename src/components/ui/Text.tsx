@@ -21,6 +21,13 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ForegroundColor>> = {
     overline: 'tertiary',
 };
 
+const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+    counter: fontScaleLimits.display,
+    title: fontScaleLimits.display,
+    stat: fontScaleLimits.display,
+    heading: fontScaleLimits.heading,
+};
+
 export function Text({
     variant = 'body',
     color = DEFAULT_COLORS[variant] ?? 'primary',
@@ -31,7 +38,7 @@ export function Text({
     const { foregrounds } = useTheme();
     return (
         <NativeText
-            maxFontSizeMultiplier={fontScaleLimits.content}
+            maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? fontScaleLimits.content}
             {...textProps}
             style={[
                 typography[variant],

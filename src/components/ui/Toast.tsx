@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, durations, radii, sizes, spacing } from '@/theme';
+import { createThemedStyles, durations, radii, spacing } from '@/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
@@ -32,8 +32,8 @@ export function Toast({ message, onExpire }: ToastProps): ReactElement {
             style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
         >
             <View role="status" style={styles.toast}>
-                <Icon name="checkmark-circle" color="success" />
-                <Text variant="bodyMedium" style={styles.message}>
+                <Icon name="checkmark-circle" color="onFill" />
+                <Text variant="bodyMedium" color="onFill" style={styles.message}>
                     {message}
                 </Text>
             </View>
@@ -41,7 +41,7 @@ export function Toast({ message, onExpire }: ToastProps): ReactElement {
     );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
     container: {
         position: 'absolute',
         left: spacing.gutter,
@@ -57,9 +57,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
         paddingHorizontal: spacing.lg,
         paddingVertical: spacing.md,
         borderRadius: radii.hero,
-        borderWidth: sizes.border,
-        borderColor: colors.borderColor,
-        backgroundColor: isDark ? colors.elevatedBackground : colors.cardBackground,
+        backgroundColor: colors.toastFill,
         boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
     },
     message: { flexShrink: 1 },

@@ -24,7 +24,7 @@ export function UnsavedChangesGuard({ hasUnsavedChanges }: UnsavedChangesGuardPr
         <ConfirmDialog
             isVisible={blockedAction !== null}
             title="Discard your changes?"
-            message="They haven't been saved."
+            message="They haven’t been saved."
             confirmLabel="Discard"
             cancelLabel="Keep editing"
             isDestructive

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { fontScaleLimits } from '@/theme';
+import { fontScaleLimits, useIsCompactLayout } from '@/theme';
 import { Text } from './Text';
 
 interface WordmarkProps {
@@ -8,8 +8,9 @@ interface WordmarkProps {
 }
 
 export function Wordmark({ isLarge = false }: WordmarkProps): ReactElement {
+    const isCompact = useIsCompactLayout();
     const textProps = {
-        variant: 'title',
+        variant: isCompact && !isLarge ? 'heading' : 'title',
         maxFontSizeMultiplier: fontScaleLimits.bar,
         adjustsFontSizeToFit: true,
         style: isLarge && styles.large,

@@ -56,7 +56,7 @@ export function DataAccessScreen(): ReactElement {
                     <RowGroup>
                         <Row
                             icon="eye-off-outline"
-                            title="No views yet"
+                            title="No views yet."
                             subtitle="When someone opens your check-ins, goals, plan, place or messages, you’ll see it here."
                         />
                     </RowGroup>

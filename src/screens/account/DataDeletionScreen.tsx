@@ -17,7 +17,7 @@ export function DataDeletionScreen(): ReactElement {
         return (
             <StackFrame title={TITLE}>
                 <ScrollContent>
-                    <QueryError query={query} subject={SUBJECT} />
+                    <QueryError isFullScreen query={query} subject={SUBJECT} />
                     <QueryFallback
                         isError={query.isError}
                         subject={SUBJECT}

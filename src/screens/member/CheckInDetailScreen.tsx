@@ -46,6 +46,7 @@ export function CheckInDetailScreen({
         >
             <ScrollContent onRefresh={refreshCheckIn}>
                 <QueryContent
+                    isFullScreen
                     query={query}
                     subject="this check-in"
                     skeleton={<SkeletonCards count={2} />}

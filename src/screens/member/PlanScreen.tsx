@@ -18,7 +18,12 @@ export function PlanScreen({ navigation }: StackScreenProps<'Plan'>): ReactEleme
                     tone="accent"
                     title="Your care team can read your plan."
                 />
-                <QueryContent query={query} subject="your plan" skeleton={<SkeletonCards />}>
+                <QueryContent
+                    isFullScreen
+                    query={query}
+                    subject="your plan"
+                    skeleton={<SkeletonCards />}
+                >
                     {() =>
                         sections.map((section) => (
                             <PlanSectionCard

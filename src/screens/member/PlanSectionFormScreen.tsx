@@ -24,7 +24,7 @@ export function PlanSectionFormScreen({
     return (
         <StackFrame title="Recovery plan" dismissal="close">
             <ScrollContent>
-                <QueryError query={query} subject="your plan" />
+                <QueryError isFullScreen query={query} subject="your plan" />
                 <QueryFallback isError={query.isError} subject="your plan" />
             </ScrollContent>
         </StackFrame>

@@ -12,6 +12,7 @@ export function SobrietyScreen(): ReactElement {
         <StackFrame title="Sobriety">
             <ScrollContent onRefresh={sobriety.query.refetch}>
                 <QueryContent
+                    isFullScreen
                     query={sobriety.query}
                     subject="your dates"
                     skeleton={<SkeletonCards />}

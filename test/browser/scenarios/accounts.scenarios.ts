@@ -74,6 +74,7 @@ defineScenarios('sign-in', [
             await expect(page.getByText('You’ve been signed out')).toBeVisible();
         },
     },
+    { name: 'offline', state: 'offline' },
     { name: 'paste-link', steps: ({ page }) => pressButtons(page, 'Use my invite link') },
     { name: 'invite', link: INVITE_LINK, height: 1100 },
     {
@@ -122,6 +123,16 @@ defineScenarios('account', [
         name: 'password',
         login: 'jordan',
         steps: ({ page }) => pressButtons(page, 'Account', 'Change password'),
+    },
+    {
+        name: 'password-invalid',
+        login: 'jordan',
+        steps: ({ page }) => pressButtons(page, 'Account', 'Change password', 'Save password'),
+    },
+    {
+        name: 'other-devices',
+        login: 'jordan',
+        steps: ({ page }) => pressButtons(page, 'Account', /^Sign out other devices/),
     },
     {
         name: 'sign-out',

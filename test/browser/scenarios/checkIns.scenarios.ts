@@ -1,43 +1,49 @@
+import type { Page } from '@playwright/test';
 import { defineScenarios } from '../support/defineScenarios';
 
-const openForm = ({ page }) => page.getByRole('button', { name: 'Check in' }).click();
-const openHistory = ({ page }) => page.getByRole('tab', { name: 'History' }).click();
-const openCreateSheet = ({ page }) =>
-    page.getByRole('button', { name: 'Add', exact: true }).click();
-const openSobriety = ({ page }) => page.getByRole('button', { name: /days? sober/ }).click();
+interface PageContext {
+    page: Page;
+}
 
-async function openWeeklyForm({ page }) {
+const openForm = ({ page }: PageContext) => page.getByRole('button', { name: 'Check in' }).click();
+const openHistory = ({ page }: PageContext) => page.getByRole('tab', { name: 'History' }).click();
+const openCreateSheet = ({ page }: PageContext) =>
+    page.getByRole('button', { name: 'Add', exact: true }).click();
+const openSobriety = ({ page }: PageContext) =>
+    page.getByRole('button', { name: /days? sober/ }).click();
+
+async function openWeeklyForm({ page }: PageContext) {
     await openCreateSheet({ page });
     await page.getByRole('button', { name: /^Weekly check-in/ }).click();
 }
 
-async function saveMood(page, moodLabel) {
+async function saveMood(page: Page, moodLabel: string) {
     await page.getByRole('radio', { name: moodLabel, exact: true }).click();
     await page.getByRole('button', { name: 'Save check-in' }).click();
     await page.getByText('Check-in saved').waitFor();
     await page.getByText('Check-in saved').waitFor({ state: 'hidden' });
 }
 
-async function saveHardDay({ page }) {
+async function saveHardDay({ page }: PageContext) {
     await openForm({ page });
     await saveMood(page, 'Very low');
 }
 
-function selectRange(label) {
-    return async ({ page }) => {
+function selectRange(label: string) {
+    return async ({ page }: PageContext) => {
         await openHistory({ page });
         await page.getByRole('tab', { name: label }).click();
     };
 }
 
-function openCheckIn(name) {
-    return async ({ page }) => {
+function openCheckIn(name: RegExp) {
+    return async ({ page }: PageContext) => {
         await openHistory({ page });
         await page.getByRole('button', { name }).first().click();
     };
 }
 
-async function openRestartForm({ page }) {
+async function openRestartForm({ page }: PageContext) {
     await openSobriety({ page });
     await page.getByRole('button', { name: /^Start again/ }).click();
 }
@@ -155,6 +161,14 @@ defineScenarios('sobriety', [
         name: 'set',
         login: 'noah',
         steps: ({ page }) => page.getByRole('button', { name: 'Set start date' }).click(),
+    },
+    {
+        name: 'correct',
+        login: 'jordan',
+        async steps({ page }) {
+            await openSobriety({ page });
+            await page.getByRole('button', { name: /^Correct my date/ }).click();
+        },
     },
     { name: 'restart', login: 'jordan', steps: openRestartForm },
     {
