@@ -48,6 +48,12 @@ describe('PagedList', () => {
         await waitFor(() => expect(fetchNextPage).toHaveBeenCalled());
     });
 
+    it('does not cancel a refetch to load the next page', async () => {
+        const fetchNextPage = jest.fn();
+        await renderList(['Alex'], { hasNextPage: true, isFetching: true, fetchNextPage });
+        await waitFor(() => expect(fetchNextPage).toHaveBeenCalledWith({ cancelRefetch: false }));
+    });
+
     it('requests a failed page again on Retry', async () => {
         const fetchNextPage = jest.fn();
         await renderList(['Alex'], {

@@ -13,12 +13,12 @@ interface PagedQueryStatus extends QueryStatus {
     hasNextPage?: boolean;
     isFetchingNextPage?: boolean;
     isFetchNextPageError?: boolean;
-    fetchNextPage?: () => Promise<unknown>;
+    fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
 }
 
 interface PagedListProps<Item> {
     query: PagedQueryStatus;
-    /** Completes "We couldn't load …", for example "your history". */
+    /** Completes "We couldn’t load …", for example "your history". */
     subject: string;
     items: readonly Item[];
     getKey: (item: Item) => string;
@@ -56,6 +56,7 @@ export function PagedList<Item>({
     const { height: windowHeight } = useWindowDimensions();
     const padding = useContentPadding();
     const refreshControl = useRefreshControl(onRefresh);
+    const hasContent = query.data !== undefined || items.length > 0;
 
     function renderListItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
         const sectionTitle = getSectionTitle?.(item);
@@ -73,10 +74,15 @@ export function PagedList<Item>({
         );
     }
 
-    function loadNextPage(): void {
-        if (query.hasNextPage && !query.isFetchingNextPage) {
-            void query.fetchNextPage?.();
+    async function loadNextPage(): Promise<void> {
+        if (!query.hasNextPage || query.isFetchingNextPage) {
+            return;
         }
+        // Cancelling a refetch would leave the earlier pages stale, so this call only waits for it.
+        if (query.isFetching) {
+            await query.fetchNextPage?.({ cancelRefetch: false });
+        }
+        await query.fetchNextPage?.({ cancelRefetch: false });
     }
 
     return (
@@ -85,7 +91,7 @@ export function PagedList<Item>({
             data={items}
             keyExtractor={getKey}
             renderItem={renderListItem}
-            onEndReached={loadNextPage}
+            onEndReached={() => void loadNextPage()}
             onEndReachedThreshold={1}
             refreshControl={refreshControl}
             maintainVisibleContentPosition={SCROLL_ANCHORING}
@@ -95,18 +101,29 @@ export function PagedList<Item>({
             contentContainerStyle={padding}
             ListHeaderComponent={
                 <View style={styles.stack}>
-                    {!query.isFetchNextPageError && <QueryError query={query} subject={subject} />}
+                    {hasContent && !query.isFetchNextPageError && (
+                        <QueryError query={query} subject={subject} />
+                    )}
                     {header}
                     {/* A last child, so that the gap below the header exists only when it has content. */}
                     <View />
                 </View>
             }
             ListEmptyComponent={
-                query.data === undefined ? (
-                    <QueryFallback isError={query.isError} subject={subject} skeleton={skeleton} />
-                ) : (
-                    <View style={{ minHeight: windowHeight / 2 }}>{empty}</View>
-                )
+                <View style={{ minHeight: windowHeight / 2 }}>
+                    {hasContent ? (
+                        empty
+                    ) : (
+                        <>
+                            <QueryError isFullScreen query={query} subject={subject} />
+                            <QueryFallback
+                                isError={query.isError}
+                                subject={subject}
+                                skeleton={skeleton}
+                            />
+                        </>
+                    )}
+                </View>
             }
             ListFooterComponent={
                 <View style={styles.stack}>
@@ -114,7 +131,10 @@ export function PagedList<Item>({
                         <ActivityIndicator aria-label="Loading more" color={colors.tertiaryText} />
                     )}
                     {query.isFetchNextPageError && !query.isFetchingNextPage && (
-                        <InlineError message="We couldn't load more." onRetry={loadNextPage} />
+                        <InlineError
+                            message="We couldn’t load more."
+                            onRetry={() => void loadNextPage()}
+                        />
                     )}
                     {footer}
                 </View>
