@@ -1,11 +1,29 @@
 import type { ReactNode } from 'react';
-import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import {
+    Dimensions,
+    StyleSheet,
+    Text,
+    TextInput,
+    type LayoutChangeEvent,
+    type TextProps,
+} from 'react-native';
 
-type ScalableProps = Pick<TextProps, 'allowFontScaling' | 'maxFontSizeMultiplier' | 'style'>;
+type ScalableProps = Pick<
+    TextProps,
+    'adjustsFontSizeToFit' | 'allowFontScaling' | 'maxFontSizeMultiplier' | 'onLayout' | 'style'
+>;
 
 /** The shape of a `forwardRef` component, which Text and TextInput are in the browser. */
 interface ForwardRefComponent {
     render(props: ScalableProps, ref: unknown): ReactNode;
+}
+
+function shrinkTextToFit({ nativeEvent }: LayoutChangeEvent): void {
+    const { target } = nativeEvent as unknown as { target: HTMLElement };
+    if (target.scrollWidth > target.clientWidth) {
+        const fontSize = parseFloat(getComputedStyle(target).fontSize);
+        target.style.fontSize = `${Math.floor((fontSize * target.clientWidth) / target.scrollWidth)}px`;
+    }
 }
 
 function scaleProps(props: ScalableProps, fontScale: number): ScalableProps {
@@ -18,13 +36,11 @@ function scaleProps(props: ScalableProps, fontScale: number): ScalableProps {
         fontSize: fontSize && fontSize * multiplier,
         lineHeight: lineHeight && lineHeight * multiplier,
     };
-    return { ...props, style: [props.style, scaledStyle] };
+    const onLayout = props.adjustsFontSizeToFit ? shrinkTextToFit : props.onLayout;
+    return { ...props, onLayout, style: [props.style, scaledStyle] };
 }
 
-/**
- * Applies a phone's text size setting, which React Native for Web lacks. `adjustsFontSizeToFit`
- * is not emulated: text that a phone would shrink is truncated.
- */
+/** Applies a phone's text size setting, which React Native for Web lacks. */
 export function emulateFontScale(fontScale: number): void {
     function setWindowFontScale(): void {
         Dimensions.get('window').fontScale = fontScale;

@@ -51,6 +51,10 @@
             * {
                 scrollbar-width: none;
             }
+            /* A phone's multiline input grows with its text. */
+            textarea {
+                field-sizing: content;
+            }
             /* A phone draws no focus ring inside a field; the app's own border shows focus. */
             input,
             textarea {
