@@ -22,7 +22,6 @@ BEGIN
         WHEN 'member_id' THEN changed_ids := ARRAY(SELECT DISTINCT member_id FROM changed_rows);
         WHEN 'user_id' THEN changed_ids := ARRAY(SELECT DISTINCT user_id FROM changed_rows);
         WHEN 'org_id' THEN changed_ids := ARRAY(SELECT DISTINCT org_id FROM changed_rows);
-        WHEN 'id' THEN changed_ids := ARRAY(SELECT id FROM changed_rows);
     END CASE;
     PERFORM publish_ids(
         jsonb_build_object('type', 'resource', 'resource', TG_ARGV[0], 'audience', TG_ARGV[1]),
@@ -35,6 +34,14 @@ CREATE FUNCTION publish_user_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     PERFORM publish_ids(jsonb_build_object('type', 'users', 'orgId', org_id), array_agg(id))
     FROM changed_rows GROUP BY org_id;
+    RETURN NULL;
+END $$;
+
+CREATE FUNCTION publish_organization_change() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    PERFORM publish_ids(
+        '{"type": "resource", "resource": "me", "audience": "organization"}', ARRAY[NEW.id]
+    );
     RETURN NULL;
 END $$;
 
@@ -91,8 +98,7 @@ BEGIN
             ('users', 'people', 'admins', 'org_id'),
             ('invites', 'people', 'admins', 'org_id'),
             ('audit_events', 'auditLog', 'admins', 'org_id'),
-            ('houses', 'houses', 'organization', 'org_id'),
-            ('organizations', 'me', 'organization', 'id')
+            ('houses', 'houses', 'organization', 'org_id')
         ) AS sources (table_name, resource, audience, id_column)
     LOOP
         CALL create_change_triggers(
@@ -108,6 +114,10 @@ END $$;
 
 CALL create_change_triggers('users', 'publish', 'publish_user_change()');
 
+-- The missed-check-in job's own update would make every phone fetch /me at midnight.
+CREATE TRIGGER publish_update AFTER UPDATE ON organizations FOR EACH ROW
+    WHEN (OLD.missed_check_ins_evaluated_through IS NOT DISTINCT FROM NEW.missed_check_ins_evaluated_through)
+    EXECUTE FUNCTION publish_organization_change();
 CREATE TRIGGER publish_delete AFTER DELETE ON sessions REFERENCING OLD TABLE AS changed_rows
     FOR EACH STATEMENT EXECUTE FUNCTION publish_session_end();
 

@@ -255,3 +255,21 @@ describe('resource.changed', () => {
         expect(frames.length).toBeLessThan(10);
     });
 });
+
+describe("a change of the organization's row", () => {
+    it('announces a new setting to members', async () => {
+        const { orgId, admin, member } = await server.createProgram();
+        const client = await openSocket(server.baseUrl, member);
+        await server.as(admin).patch('/organization', { crisisPhone: '116 123' });
+        expect(await drainFrames(server, client, orgId)).toEqual([
+            { type: 'resource.changed', resource: 'me', memberId: null },
+        ]);
+    });
+
+    it("does not announce the missed-check-in job's progress", async () => {
+        const { orgId, member } = await server.createProgram();
+        const client = await openSocket(server.baseUrl, member);
+        await server.runScheduledJob('record_missed_check_ins');
+        expect(await drainFrames(server, client, orgId)).toEqual([]);
+    });
+});
