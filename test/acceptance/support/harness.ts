@@ -1,15 +1,11 @@
 // Importing this module gives a test file its own server, which is emptied before each test.
+import { disableActEnvironment } from '../../support/disableActEnvironment';
 import { TestServer, type TestUser } from '../../support/TestServer';
 import { TestDevice } from './TestDevice';
 
 export const server = new TestServer();
 
-// Responses, socket frames and timers update the app in real time, also while a test awaits the
-// server, so no `act` scope can enclose them. React has this setting for such end-to-end tests.
-beforeAll(() => {
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
+beforeAll(disableActEnvironment);
 beforeAll(() => server.start());
 beforeEach(() => server.reset());
 afterAll(() => server.stop());
