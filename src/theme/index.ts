@@ -1,6 +1,6 @@
 export { createThemedStyles } from './createThemedStyles';
 export { getMoodColor, getMoodLabel, MOOD_VALUES, roundMood, type MoodValue } from './moods';
-export type { ForegroundColor, Theme, Tone } from './themes';
+export type { ForegroundColor, Tone } from './themes';
 export {
     durations,
     fontScaleLimits,

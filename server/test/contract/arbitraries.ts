@@ -46,7 +46,7 @@ const recentInstants = fc.date({
 });
 const isoInstants = fc.oneof(instants, recentInstants).map((date) => date.toISOString());
 
-export function resolveSchema(schema) {
+function resolveSchema(schema) {
     return schema?.$ref ? openApiDocument.components.schemas[schema.$ref.split('/').pop()] : schema;
 }
 
