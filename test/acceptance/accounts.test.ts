@@ -1,19 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { TEST_PASSWORD, type TestUser } from '../support/TestServer';
-import {
-    expectHome,
-    fillField,
-    NEW_PASSWORD,
-    pressButton,
-    signIn,
-    signOut,
-} from './support/accountSteps';
+import { expectHome, NEW_PASSWORD, signIn, signOut } from './support/accountSteps';
 import {
     insertCheckIns,
     NOTE_LABEL,
     submitCheckIn,
     waitForStoredCheckIns,
 } from './support/checkInSteps';
+import { fillField, pressButton } from './support/controlSteps';
 import { launchApp, server } from './support/harness';
 import type { TestDevice } from './support/TestDevice';
 

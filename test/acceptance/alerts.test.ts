@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { saveTodayCheckIn } from './support/checkInSteps';
+import { fillField, pressButton, pressControl, pressTab } from './support/controlSteps';
 import { launchApp, server } from './support/harness';
-import { pressButton, pressTab, saveTodayCheckIn } from './support/staffSteps';
 
 const NOTE = 'Called Jordan. Meeting at 7.';
 
@@ -11,7 +12,7 @@ async function openResolveForm() {
     const device = await launchApp(program.coach);
     await pressTab(/^Alerts/);
     await pressButton(/^Resolve: Jordan Reyes/);
-    fireEvent.changeText(await screen.findByLabelText('Note (optional)'), NOTE);
+    await fillField('Note (optional)', NOTE);
     return { ...program, device };
 }
 
@@ -19,7 +20,7 @@ it('Acceptance check 4: craving 9 shows a high-craving alert to the coach', asyn
     const { member, coach } = await server.createProgram();
     const memberDevice = await launchApp(member);
     await pressButton('Check in');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Low' }));
+    await pressControl('radio', 'Low');
     fireEvent(screen.getByLabelText('Cravings'), 'valueChange', 9);
     await pressButton('Save check-in');
     await waitFor(async () => expect(await server.query('SELECT FROM check_ins')).toHaveLength(1));

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { openWeeklyForm, submitCheckIn, waitForStoredCheckIns } from './support/checkInSteps';
+import { pressButton } from './support/controlSteps';
 import { createDevice, launchApp, server } from './support/harness';
-import { pressButton } from './support/staffSteps';
 import type { TestDevice } from './support/TestDevice';
 
 const SENT_TEXT = /^Your care team has your check-in/;

@@ -7,8 +7,8 @@ import {
     submitCheckIn,
     waitForStoredCheckIns,
 } from './support/checkInSteps';
+import { fillField, pressButton, pressTab } from './support/controlSteps';
 import { launchApp, server } from './support/harness';
-import { pressTab, pressButton } from './support/staffSteps';
 
 const HISTORY_ROW_NAME = /daily check-in, mood/;
 
@@ -77,7 +77,7 @@ describe('the daily check-in', () => {
         await launchApp((await server.createProgram()).member);
         await pressButton('Check in');
 
-        fireEvent.changeText(await screen.findByLabelText(NOTE_LABEL), note);
+        await fillField(NOTE_LABEL, note);
         await submitCheckIn('Good');
 
         await waitForStoredCheckIns([{ note }]);
@@ -99,7 +99,7 @@ describe('drafts', () => {
     it('restores the text after the app is backgrounded and killed', async () => {
         const device = await launchApp((await server.createProgram()).member);
         await pressButton('Check in');
-        fireEvent.changeText(await screen.findByLabelText(NOTE_LABEL), 'Long shift');
+        await fillField(NOTE_LABEL, 'Long shift');
 
         await device.setAppState('background');
         await device.kill();
@@ -114,7 +114,7 @@ describe('drafts', () => {
         await launchApp((await server.createProgram()).member);
         await pressButton('Check in');
 
-        fireEvent.changeText(await screen.findByLabelText(NOTE_LABEL), 'abc');
+        await fillField(NOTE_LABEL, 'abc');
         fireEvent.press(screen.getByRole('button', { name: 'Close' }));
         await pressButton('Check in');
 
@@ -124,7 +124,7 @@ describe('drafts', () => {
     it('saves a form that was left open past midnight for the new day', async () => {
         const device = await launchApp((await server.createProgram()).member);
         await pressButton('Check in');
-        fireEvent.changeText(await screen.findByLabelText(NOTE_LABEL), 'Long shift');
+        await fillField(NOTE_LABEL, 'Long shift');
 
         await device.setTime('2027-01-12T05:10:00Z');
         await screen.findByText('Started Monday, Jan 11');
@@ -136,7 +136,7 @@ describe('drafts', () => {
     it('starts empty on the day after a saved check-in', async () => {
         const device = await launchApp((await server.createProgram()).member);
         await pressButton('Check in');
-        fireEvent.changeText(await screen.findByLabelText(NOTE_LABEL), 'Long shift');
+        await fillField(NOTE_LABEL, 'Long shift');
         await submitCheckIn('Good');
 
         await device.setTime('2027-01-12T15:00:00Z');
@@ -151,7 +151,7 @@ describe('the weekly check-in', () => {
         await launchApp((await server.createProgram({ weeklyDueWeekday: 1 })).member);
 
         await pressButton('Start weekly check-in');
-        fireEvent.changeText(await screen.findByLabelText('Wins (optional)'), 'Three meetings');
+        await fillField('Wins (optional)', 'Three meetings');
         fireEvent.changeText(screen.getByLabelText('Challenges (optional)'), 'Sleep');
         await submitCheckIn('Good');
 

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { TestProgram, TestUser } from '../support/TestServer';
-import { fillField, pressButton } from './support/accountSteps';
+import { fillField, pressButton, pressControl, pressTab } from './support/controlSteps';
 import { launchApp, server } from './support/harness';
-import { pressTab } from './support/staffSteps';
 
 const TITLE = 'Go to three meetings';
 let program: TestProgram;
@@ -36,7 +35,7 @@ async function openGoalsAsCoach() {
 }
 
 async function completeGoal() {
-    fireEvent.press(await screen.findByRole('checkbox', { name: TITLE }));
+    await pressControl('checkbox', TITLE);
     await screen.findByRole('checkbox', { name: TITLE, checked: true });
 }
 

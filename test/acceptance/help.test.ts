@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from './support/controlSteps';
 import { createDevice, launchApp, server } from './support/harness';
-import { pressButton } from './support/staffSteps';
 
 async function launchWithProgramNumbers() {
     const { member } = await server.createProgram();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { insertCheckIns, submitCheckIn } from './support/checkInSteps';
+import { pressButton, pressTab } from './support/controlSteps';
 import { launchApp, server } from './support/harness';
-import { pressTab, pressButton } from './support/staffSteps';
 
 async function openHistory(endDate: string, dayCount: number) {
     const { member } = await server.createProgram();

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { TestProgram } from '../support/TestServer';
-import { expectHome, fillField, NEW_PASSWORD, pressButton } from './support/accountSteps';
+import { expectHome, NEW_PASSWORD } from './support/accountSteps';
+import { fillField, pressButton } from './support/controlSteps';
 import { createDevice, launchApp, server } from './support/harness';
 import type { TestDevice } from './support/TestDevice';
 

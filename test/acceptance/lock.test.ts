@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@/utils/timeUnits';
 import { TEST_PASSWORD, type TestUser } from '../support/TestServer';
-import { expectHome, fillField, NEW_PASSWORD, pressButton, signIn } from './support/accountSteps';
+import { expectHome, NEW_PASSWORD, signIn } from './support/accountSteps';
+import { fillField, pressButton, pressTab } from './support/controlSteps';
 import { createDevice, launchApp, server } from './support/harness';
 import type { TestDevice } from './support/TestDevice';
 
-const MINUTE_MS = 60_000;
 const LOCK_SWITCH = { name: /^Unlock with/ };
 let member: TestUser;
 
@@ -84,7 +85,7 @@ it('locks after 6 minutes away with the clock set back an hour', async () => {
 
 it('covers the journal in the app switcher', async () => {
     const device = await launchApp(member);
-    fireEvent.press(await screen.findByRole('tab', { name: 'Journal' }));
+    await pressTab('Journal');
     await device.setAppState('inactive');
     expect(screen.getByTestId('app-switcher-cover')).toBeOnTheScreen();
     expect(device.services.privacyCover.isEnabled).toBe(true);

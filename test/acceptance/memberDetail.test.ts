@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { saveTodayCheckIn } from './support/checkInSteps';
+import { fillField, pressButton, pressTab } from './support/controlSteps';
 import { createDevice, launchApp, server } from './support/harness';
-import { pressButton, pressTab, saveTodayCheckIn } from './support/staffSteps';
 
 const COMMENT = 'Thank you for telling me.';
 
@@ -13,7 +14,7 @@ async function openMemberDetail(staff) {
 
 async function typeComment() {
     await pressButton('Add a comment');
-    fireEvent.changeText(await screen.findByLabelText('Comment'), COMMENT);
+    await fillField('Comment', COMMENT);
 }
 
 it("Acceptance check 8: the coach sees no journal data on the member's detail", async () => {

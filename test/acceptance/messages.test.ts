@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import type { TestUser } from '../support/TestServer';
+import { pressButton, pressTab } from './support/controlSteps';
 import { createDevice, launchApp, server } from './support/harness';
 
 type TestElement = ReturnType<typeof screen.getByText>;
@@ -45,13 +46,13 @@ function listShownTexts(pattern: RegExp) {
 }
 
 async function openMessages() {
-    fireEvent.press(await screen.findByRole('tab', { name: /^Messages/ }));
+    await pressTab(/^Messages/);
     await screen.findByLabelText('Message your care team');
 }
 
 async function openConversation() {
-    fireEvent.press(await screen.findByRole('tab', { name: /^Inbox/ }));
-    fireEvent.press(await screen.findByRole('button', { name: /^Jordan Reyes, \d+ unread/ }));
+    await pressTab(/^Inbox/);
+    await pressButton(/^Jordan Reyes, \d+ unread/);
     await screen.findByLabelText('Message Jordan');
 }
 
@@ -174,7 +175,7 @@ describe('a member', () => {
         await insertMessages(coach, member, createBodies(2));
         await launchApp(member);
         await screen.findByRole('tab', { name: 'Messages, 2 unread' });
-        fireEvent.press(await screen.findByRole('button', { name: /^2 unread messages/ }));
+        await pressButton(/^2 unread messages/);
         expect(await screen.findByRole('tab', { name: 'Messages' })).toBeSelected();
     });
 
@@ -263,7 +264,7 @@ describe('a coach', () => {
     it('deletes a refused message after confirming', async () => {
         await launchRefusedMessage();
         fireEvent.press(screen.getByRole('button', { name: 'Delete' }));
-        fireEvent.press(await screen.findByRole('button', { name: 'Delete message' }));
+        await pressButton('Delete message');
         await waitFor(() =>
             expect(screen.queryAllByText('I am.', { includeHiddenElements: true }).length).toBe(0),
         );

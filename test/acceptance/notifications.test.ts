@@ -1,11 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS } from '@/utils/timeUnits';
 import { TEST_PASSWORD, type TestUser } from '../support/TestServer';
-import { fillField, pressButton } from './support/accountSteps';
 import { NOTE_LABEL, openWeeklyForm } from './support/checkInSteps';
+import { fillField, pressButton, pressControl } from './support/controlSteps';
 import { createDevice, launchApp, server } from './support/harness';
 import type { TestDevice } from './support/TestDevice';
 
-const DAY_MS = 86_400_000;
 /** Reminders use the phone's zone, so the organization is given the zone of this process. */
 const timezone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
@@ -26,7 +26,7 @@ async function notifyOfMessage(recipient: TestUser, member: TestUser): Promise<s
 
 async function saveCheckIn(): Promise<void> {
     await pressButton('Check in');
-    fireEvent.press(await screen.findByRole('radio', { name: /Good/ }));
+    await pressControl('radio', /Good/);
     await pressButton('Save check-in');
     await screen.findByText('Done');
 }
@@ -82,7 +82,7 @@ describe('a tapped push', () => {
         const { member } = await server.createProgram();
         const device = await launchApp(member);
         await pressButton('Account');
-        fireEvent.press(await screen.findByRole('switch', { name: /^Unlock with/ }));
+        await pressControl('switch', /^Unlock with/);
         await fillField('Password', TEST_PASSWORD);
         await pressButton('Turn on');
         await screen.findByRole('switch', { name: /^Unlock with/, checked: true });
@@ -209,7 +209,7 @@ describe('the reminder', () => {
 
     it('is cancelled by its switch', async () => {
         await pressButton('Account');
-        fireEvent.press(await screen.findByRole('switch', { name: 'Check-in reminder' }));
+        await pressControl('switch', 'Check-in reminder');
         await waitForFirstReminder(undefined);
     });
 
@@ -222,7 +222,7 @@ describe('the reminder', () => {
 
     it('does not move the answers of an open weekly form into the daily one', async () => {
         await openWeeklyForm();
-        fireEvent.changeText(await screen.findByLabelText(NOTE_LABEL), 'About my week');
+        await fillField(NOTE_LABEL, 'About my week');
         const { notifications } = device.services;
         const [reminder] = notifications.scheduled.values();
         await act(async () => notifications.tapNotification(reminder?.data ?? {}));

@@ -1,8 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton } from './support/accountSteps';
 import { submitCheckIn } from './support/checkInSteps';
+import { fillField, pressButton, pressControl, pressTab } from './support/controlSteps';
 import { createDevice, server } from './support/harness';
-import { pressTab } from './support/staffSteps';
 import type { TestDevice } from './support/TestDevice';
 
 const MISSING_DATA_PATTERN = /No connection|We couldn.t (load|refresh)/;
@@ -119,7 +118,7 @@ describe('after a cold start without a network', () => {
     });
 
     it('shows a completed goal at once', async () => {
-        fireEvent.press(await screen.findByRole('checkbox', { name: 'Update my résumé' }));
+        await pressControl('checkbox', 'Update my résumé');
 
         expect(await screen.findByText('Completed today')).toBeOnTheScreen();
     });

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { TestProgram } from '../support/TestServer';
-import { fillField, pressButton } from './support/accountSteps';
-import { openPeople, pressControl } from './support/adminSteps';
+import { openPeople } from './support/adminSteps';
+import { fillField, pressButton, pressControl } from './support/controlSteps';
 import { server } from './support/harness';
 
 let program: TestProgram;

@@ -1,9 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton } from './support/accountSteps';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@/utils/timeUnits';
+import { fillField, pressButton, pressTab } from './support/controlSteps';
 import { createDevice, launchApp, server } from './support/harness';
 import type { TestDevice } from './support/TestDevice';
-
-const MINUTE_MS = 60_000;
 
 type Program = Awaited<ReturnType<typeof server.createProgram>>;
 
@@ -37,7 +36,7 @@ async function openPlaceTabAsCoach(): Promise<void> {
     await device.kill();
     await launchApp(program.coach);
     await pressButton(/Jordan Reyes/);
-    fireEvent.press(await screen.findByRole('tab', { name: 'Place' }));
+    await pressTab('Place');
 }
 
 it('Acceptance check 9: with location denied, no session is created and the explanation is shown', async () => {

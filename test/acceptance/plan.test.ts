@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { TestUser } from '../support/TestServer';
-import { fillField, pressButton } from './support/accountSteps';
+import { fillField, pressButton, pressTab } from './support/controlSteps';
 import { createDevice, launchApp, server } from './support/harness';
-import { pressTab } from './support/staffSteps';
 
 let member: TestUser;
 let coach: TestUser;

@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { TEST_PASSWORD, type TestProgram } from '../support/TestServer';
-import { fillField, pressButton } from './support/accountSteps';
+import { fillField, pressButton, pressTab } from './support/controlSteps';
 import { launchApp, server } from './support/harness';
-import { pressTab } from './support/staffSteps';
 import type { TestDevice } from './support/TestDevice';
 
 const JOURNAL_TEXT = 'Walked past the old place and kept walking.';

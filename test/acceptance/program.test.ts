@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import type { TestProgram } from '../support/TestServer';
-import { fillField, pressButton } from './support/accountSteps';
-import { openPeople, openProgramScreen, pressControl } from './support/adminSteps';
+import { openPeople, openProgramScreen } from './support/adminSteps';
+import { fillField, pressButton, pressControl, pressTab } from './support/controlSteps';
 import { server } from './support/harness';
 
 let program: TestProgram;
@@ -130,7 +130,7 @@ it("words an administrator's change in the log", async () => {
 it('exports the report as a CSV file', async () => {
     const device = await openProgramScreen(program.admin, /^Report/);
     await screen.findByText('Active members');
-    await pressControl('tab', '4 weeks');
+    await pressTab('4 weeks');
     await pressButton('Export as CSV');
     await waitFor(() =>
         expect(device.services.files.sharedFiles).toMatchObject([

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { saveTodayCheckIn } from './support/checkInSteps';
+import { pressControl } from './support/controlSteps';
 import { launchApp, server } from './support/harness';
-import { saveTodayCheckIn } from './support/staffSteps';
 
 /** Launches the administrator's app on a roster of Jordan, with an alert, and Sam. */
 async function launchRoster() {
@@ -37,7 +38,7 @@ it('filters to the members who need support', async () => {
 it('filters by house', async () => {
     await launchRoster();
 
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Oak House' }));
+    await pressControl('checkbox', 'Oak House');
 
     await expectOnlyMember('Sam Kowalski', 'Jordan Reyes');
 });

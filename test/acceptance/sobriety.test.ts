@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { submitCheckIn } from './support/checkInSteps';
+import { pressButton } from './support/controlSteps';
 import { launchApp, server } from './support/harness';
-import { pressButton } from './support/staffSteps';
 
 function findDayCount(dayCount: number) {
     return screen.findByRole('button', { name: new RegExp(`\\. ${dayCount} days? sober`) });

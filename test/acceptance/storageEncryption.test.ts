@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton } from './support/accountSteps';
 import { NOTE_LABEL, submitCheckIn } from './support/checkInSteps';
+import { fillField, pressButton, pressTab } from './support/controlSteps';
 import { createDevice, server } from './support/harness';
-import { pressTab } from './support/staffSteps';
 
 const PRIVATE_TEXT = 'Lighthouse at low tide';
 

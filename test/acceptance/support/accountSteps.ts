@@ -1,16 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { TEST_PASSWORD } from '../../support/TestServer';
+import { fillField, pressButton } from './controlSteps';
 
 export const NEW_PASSWORD = 'seven quiet morning walks';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-    // A dialog's button can share its name with the row that opened it, and comes later.
-    fireEvent.press((await screen.findAllByRole('button', { name })).at(-1)!);
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 export async function expectHome(): Promise<void> {
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();

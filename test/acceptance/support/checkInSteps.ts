@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { TestUser } from '../../support/TestServer';
+import { pressButton, pressControl } from './controlSteps';
 import { server } from './harness';
-import { pressButton } from './staffSteps';
 
 export const NOTE_LABEL = 'Note for your coach (optional)';
 
@@ -10,7 +11,7 @@ export async function openWeeklyForm(): Promise<void> {
 }
 
 export async function selectMood(label: string): Promise<void> {
-    fireEvent.press(await screen.findByRole('radio', { name: label }));
+    await pressControl('radio', label);
 }
 
 /** Fills in the open form, saves it, and waits for it to close. */
@@ -52,4 +53,19 @@ export async function insertCheckIns(
          WHERE id = $1`,
         [memberId, endDate, dayCount],
     );
+}
+
+/** Saves the check-in of January 11, the harness's first day, as if from the member's phone. */
+export async function saveTodayCheckIn(
+    member: TestUser,
+    values: object = {},
+    kind = 'daily',
+): Promise<{ id: string }> {
+    return server.request(member, 'PUT', `/me/check-ins/${kind}/2027-01-11`, {
+        mood: 4,
+        craving: 2,
+        sleepHours: 7,
+        updatedAt: new Date(await server.getTime()).toISOString(),
+        ...values,
+    });
 }
