@@ -19,7 +19,7 @@ export function formatUnreadCount(unreadCount: number): string {
 }
 
 /** "6:02 PM", "Yesterday" or "Jan 8", in the phone's time zone. */
-export function formatMessageTime(instant: string, now: number): string {
+export function formatTimeOrDay(instant: string, now: number): string {
     const date = serializeLocalDate(new Date(instant));
     const today = serializeLocalDate(new Date(now));
     const dayCount = countDaysBetween(date, today);

@@ -7,7 +7,7 @@ import { CountBadge } from '@/components/ui/CountBadge';
 import { RowFrame } from '@/components/ui/RowFrame';
 import { Text } from '@/components/ui/Text';
 import { spacing, useIsMinimalLayout } from '@/theme';
-import { formatMessageTime, formatUnreadCount, getSenderLabel } from '@/utils/messageText';
+import { formatTimeOrDay, formatUnreadCount, getSenderLabel } from '@/utils/messageText';
 
 interface ConversationRowProps {
     conversation: Schemas['Conversation'];
@@ -27,7 +27,7 @@ export function ConversationRow({
     const isMinimal = useIsMinimalLayout();
     const isUnread = unreadCount > 0;
     const title = memberStatus === 'deactivated' ? `${memberName} (deactivated)` : memberName;
-    const time = formatMessageTime(conversation.lastMessageAt, now);
+    const time = formatTimeOrDay(conversation.lastMessageAt, now);
     const text = conversation.lastMessagePreview.replace(/\s+/g, ' ');
     const preview =
         lastSenderId === memberId

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { MedicalDisclaimer } from '@/components/account/MedicalDisclaimer';
 import { OtherDevicesRow } from '@/components/account/OtherDevicesRow';
-import { ProfileHeader } from '@/components/account/ProfileHeader';
+import { AccountSummary } from '@/components/account/AccountSummary';
 import { SignOutRow } from '@/components/account/SignOutRow';
 import { StackFrame } from '@/components/layout/StackFrame';
 import { LockSwitchRow } from '@/components/lock/LockSwitchRow';
@@ -19,7 +19,7 @@ export function AccountScreen({ navigation }: StackScreenProps<'Account'>): Reac
     return (
         <StackFrame title="Account">
             <ScrollContent>
-                <ProfileHeader />
+                <AccountSummary />
                 <NotificationSettingsSection />
                 <SectionCaption title="Privacy" />
                 <RowGroup>

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import type { Schemas } from '@/api/types';
 import { StackFrame } from '@/components/layout/StackFrame';
 import { NotificationPermissionBanner } from '@/components/notifications/NotificationPermissionBanner';
-import { NotificationRow } from '@/components/notifications/NotificationRow';
+import { NotificationListRow } from '@/components/notifications/NotificationListRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { InlineError } from '@/components/ui/InlineError';
@@ -80,7 +80,7 @@ export function NotificationsScreen({
                 getKey={({ id }) => id}
                 getSectionTitle={getSectionTitle}
                 renderItem={(notification) => (
-                    <NotificationRow
+                    <NotificationListRow
                         notification={notification}
                         isMember={isMember}
                         now={now}

@@ -9,7 +9,7 @@ import { createThemedStyles, radii, spacing } from '@/theme';
 import { formatTimeAgo } from '@/utils/dateFormat';
 import { describeNotification } from './describeNotification';
 
-interface NotificationRowProps {
+interface NotificationListRowProps {
     notification: Schemas['Notification'];
     isMember: boolean;
     now: number;
@@ -18,12 +18,12 @@ interface NotificationRowProps {
 
 const UNREAD_DOT_SIZE = 10;
 
-export function NotificationRow({
+export function NotificationListRow({
     notification,
     isMember,
     now,
     onPress,
-}: NotificationRowProps): ReactElement {
+}: NotificationListRowProps): ReactElement {
     const styles = useStyles();
     const { title, icon, tone } = describeNotification(notification, isMember);
     const age = formatTimeAgo(notification.createdAt, now);

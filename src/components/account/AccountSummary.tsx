@@ -9,7 +9,7 @@ import { ROLE_LABELS } from '@/utils/roles';
 
 const AVATAR_SIZE = 56;
 
-export function ProfileHeader(): ReactElement {
+export function AccountSummary(): ReactElement {
     const { user, organization } = useCurrentUser();
     return (
         <View style={styles.header}>
