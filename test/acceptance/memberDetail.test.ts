@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { TestUser } from '../support/TestServer';
 import { saveTodayCheckIn } from './support/checkInSteps';
 import { fillField, pressButton, pressTab } from './support/controlSteps';
 import { createDevice, launchApp, server } from './support/harness';
 
 const COMMENT = 'Thank you for telling me.';
 
-async function openMemberDetail(staff) {
+async function openMemberDetail(staff: TestUser) {
     const device = await launchApp(staff);
     await pressButton(/^Jordan Reyes/);
     return device;
@@ -32,7 +33,7 @@ it("Acceptance check 8: the coach sees no journal data on the member's detail", 
 
     for (const tabName of ['Check-ins', 'Goals', 'Plan', 'Place']) {
         await pressTab(tabName);
-        await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toEqual([]));
+        await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0));
         expect(screen.queryAllByText(/journal|gratitude|A private thought/i)).toEqual([]);
     }
 
