@@ -2,28 +2,64 @@ import NetInfo from '@react-native-community/netinfo';
 import { createEmitter } from '@/utils/emitter';
 import type { NetworkMonitor, Socket } from '../types/network';
 
+const PROBE_TIMEOUT_MS = 5_000;
+const PROBE_RETRY_DELAY_MS = 5_000;
+
+function isServerReachable(healthUrl: string): Promise<boolean> {
+    return fetch(healthUrl, { signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) }).then(
+        (response) => response.status === 200,
+        () => false,
+    );
+}
+
 export function createNativeNetworkMonitor(apiBaseUrl: string): NetworkMonitor {
+    const healthUrl = `${apiBaseUrl}/health`;
     const changes = createEmitter<boolean>();
     let isOnline = true;
     let connectionType: string | undefined;
+    let eventCount = 0;
 
-    // The default probe contacts Google, and Android's own check fails on a network without
-    // internet access that does reach the server.
+    function updateStatus(nextIsOnline: boolean, hasTypeChanged = false): void {
+        if (nextIsOnline !== isOnline || hasTypeChanged) {
+            isOnline = nextIsOnline;
+            changes.emit(isOnline);
+        }
+    }
+
+    /** Repeats until the server answers or NetInfo reports an event after `eventNumber`. */
+    async function probeServer(eventNumber: number): Promise<void> {
+        while (eventNumber === eventCount) {
+            const isReachable = await isServerReachable(healthUrl);
+            if (eventNumber === eventCount) {
+                updateStatus(isReachable);
+            }
+            if (isReachable) {
+                return;
+            }
+            await new Promise((resolve) => setTimeout(resolve, PROBE_RETRY_DELAY_MS));
+        }
+    }
+
+    // The default probe contacts Google.
     NetInfo.configure({
-        reachabilityUrl: `${apiBaseUrl}/health`,
+        reachabilityUrl: healthUrl,
         reachabilityMethod: 'GET',
         reachabilityTest: (response) => Promise.resolve(response.status === 200),
         useNativeReachability: false,
     });
     NetInfo.addEventListener(({ isConnected, isInternetReachable, type }) => {
-        // Both values are null until they are known, which must not read as offline.
-        const nextIsOnline = isConnected !== false && isInternetReachable !== false;
+        eventCount += 1;
         // A move between Wi-Fi and cellular ends open sockets without the phone going offline.
         const hasTypeChanged = connectionType !== undefined && type !== connectionType;
         connectionType = type;
-        if (nextIsOnline !== isOnline || hasTypeChanged) {
-            isOnline = nextIsOnline;
-            changes.emit(isOnline);
+        // Both values are null until they are known, which must not read as offline.
+        if (isConnected !== false && isInternetReachable === false) {
+            // Despite useNativeReachability, Android's events carry the system's own check, which
+            // fails on a network that reaches the server but not Google.
+            updateStatus(isOnline, hasTypeChanged);
+            void probeServer(eventCount);
+        } else {
+            updateStatus(isConnected !== false, hasTypeChanged);
         }
     });
 
