@@ -5,6 +5,14 @@ const BRAND_COLOR = '#0b66f0';
 
 const androidMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
+// Without this check the build would succeed, and the app would stop at launch.
+if (
+    process.env.EAS_BUILD_PROFILE === 'production' &&
+    !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')
+) {
+    throw new Error('The production build profile requires an https EXPO_PUBLIC_API_URL.');
+}
+
 const config: ExpoConfig = {
     name: 'Handrail',
     slug: 'handrail',
@@ -17,11 +25,19 @@ const config: ExpoConfig = {
     ios: {
         bundleIdentifier: APPLICATION_ID,
         supportsTablet: false,
+        infoPlist: {
+            // Local networking admits the development server. A release build refuses http itself.
+            NSAppTransportSecurity: {
+                NSAllowsArbitraryLoads: false,
+                NSAllowsLocalNetworking: true,
+            },
+        },
     },
     android: {
         package: APPLICATION_ID,
         adaptiveIcon: {
             foregroundImage: './assets/adaptive-icon.png',
+            monochromeImage: './assets/adaptive-icon.png',
             backgroundColor: BRAND_COLOR,
         },
         // A backup would restore the encrypted cache without the Keystore key that decrypts it.
@@ -51,6 +67,7 @@ const config: ExpoConfig = {
             {
                 locationWhenInUsePermission:
                     'Handrail shares your location with your team only while you are checked in to a place and the app is open.',
+                motionUsagePermission: 'Handrail never reads your motion activity.',
                 locationAlwaysPermission: false,
                 locationAlwaysAndWhenInUsePermission: false,
             },

@@ -34,6 +34,13 @@ describe('iOS', () => {
         ]);
     });
 
+    it('allows http only on the local network', () => {
+        expect(infoPlist.NSAppTransportSecurity).toEqual({
+            NSAllowsArbitraryLoads: false,
+            NSAllowsLocalNetworking: true,
+        });
+    });
+
     it('declares no background location mode', () => {
         expect(infoPlist.UIBackgroundModes ?? []).not.toContain('location');
     });
@@ -53,6 +60,10 @@ describe('Android', () => {
 
     it('removes background location from the manifests of libraries', () => {
         expect(listAndroidPermissions({ isRemoved: true })).toContain('ACCESS_BACKGROUND_LOCATION');
+    });
+
+    it('does not allow http in the release manifest', () => {
+        expect(manifest.application[0]?.$['android:usesCleartextTraffic']).toBeUndefined();
     });
 
     it('disables backups', () => {
