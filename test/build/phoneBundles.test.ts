@@ -1,9 +1,11 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { runExpoCommand } from '../support/runExpoCommand';
 
 const EXPORT_TIMEOUT_MS = 900_000;
+const MAXIMUM_BYTECODE_BYTE_COUNT = 5_900_000;
+const MAXIMUM_ASSET_BYTE_COUNT = 1_000_000;
 const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 
 // React Native ships no Hermes compiler for Linux on Arm, so the export stops at JavaScript there.
@@ -11,9 +13,13 @@ const hasHermesCompiler = !(process.platform === 'linux' && process.arch === 'ar
 
 let outputDirectory: string;
 
-function getBundlePath(platform: string): string {
+function readPlatformMetadata(platform: string): { bundle: string; assets: { path: string }[] } {
     const metadata = JSON.parse(readFileSync(path.join(outputDirectory, 'metadata.json'), 'utf8'));
-    return path.join(outputDirectory, metadata.fileMetadata[platform].bundle);
+    return metadata.fileMetadata[platform];
+}
+
+function getBundlePath(platform: string): string {
+    return path.join(outputDirectory, readPlatformMetadata(platform).bundle);
 }
 
 function listSourcePaths(platform: string): string[] {
@@ -26,6 +32,7 @@ beforeAll(() => {
         'export',
         '--platform=ios',
         '--platform=android',
+        // As in Gradle's release build, this also moves the debug information out of the bytecode.
         '--source-maps',
         `--output-dir=${outputDirectory}`,
         ...(hasHermesCompiler ? [] : ['--no-bytecode']),
@@ -63,5 +70,23 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
         );
 
         expect(browserPaths).toEqual([]);
+    });
+});
+
+describe('the size of the Android export', () => {
+    if (hasHermesCompiler) {
+        it('is within the bytecode limit', () => {
+            expect(statSync(getBundlePath('android')).size).toBeLessThanOrEqual(
+                MAXIMUM_BYTECODE_BYTE_COUNT,
+            );
+        });
+    }
+
+    it('is within the asset limit', () => {
+        const assetByteCount = readPlatformMetadata('android')
+            .assets.map((asset) => statSync(path.join(outputDirectory, asset.path)).size)
+            .reduce((total, byteCount) => total + byteCount, 0);
+
+        expect(assetByteCount).toBeLessThan(MAXIMUM_ASSET_BYTE_COUNT);
     });
 });
