@@ -1,20 +1,25 @@
+import type { Page } from '@playwright/test';
 import { defineScenarios } from '../support/defineScenarios';
 
-const openAlerts = ({ page }) => page.getByRole('tab', { name: /^Alerts/ }).click();
+interface PageContext {
+    page: Page;
+}
 
-async function openMember({ page }, name) {
+const openAlerts = ({ page }: PageContext) => page.getByRole('tab', { name: /^Alerts/ }).click();
+
+async function openMember({ page }: PageContext, name: string) {
     await page.getByRole('searchbox').fill(name);
     await page.getByRole('button', { name: new RegExp(`^${name}.*check-in`) }).click();
 }
 
-function openMemberTab(memberName, tabName) {
-    return async (context) => {
+function openMemberTab(memberName: string, tabName: string) {
+    return async (context: PageContext) => {
         await openMember(context, memberName);
         await context.page.getByRole('tab', { name: tabName }).click();
     };
 }
 
-async function openResolveForm(context) {
+async function openResolveForm(context: PageContext) {
     await openAlerts(context);
     await context.page.getByRole('button', { name: /^Resolve: Marcus/ }).click();
     await context.page.getByLabel('Note (optional)').fill('Called him. Meeting tonight at 7.');
