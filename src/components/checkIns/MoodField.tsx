@@ -14,6 +14,7 @@ import {
     radii,
     spacing,
     useIsCompactLayout,
+    useIsMinimalLayout,
 } from '@/theme';
 
 interface MoodFieldProps {
@@ -23,16 +24,26 @@ interface MoodFieldProps {
     error?: string;
 }
 
+const ROW_LABEL_VARIANTS = { selected: 'captionStrong', unselected: 'caption' } as const;
+const LIST_LABEL_VARIANTS = { selected: 'bodyStrong', unselected: 'body' } as const;
+
 export function MoodField({ label, value, onChange, error }: MoodFieldProps): ReactElement {
     const styles = useStyles();
     const selectMood = useSelectionHandler(onChange);
+    // Five labels across cannot grow, so very large text gets one line for each mood.
+    const isList = useIsMinimalLayout();
     const faceSize = useIsCompactLayout() ? 42 : 48;
+    const labelVariants = isList ? LIST_LABEL_VARIANTS : ROW_LABEL_VARIANTS;
     return (
         <Card>
             <Text variant="cardTitle" role="heading">
                 {label}
             </Text>
-            <View role="radiogroup" aria-label={label} style={styles.options}>
+            <View
+                role="radiogroup"
+                aria-label={label}
+                style={[styles.options, !isList && styles.horizontal]}
+            >
                 {MOOD_VALUES.map((mood) => {
                     const isSelected = mood === value;
                     return (
@@ -42,7 +53,7 @@ export function MoodField({ label, value, onChange, error }: MoodFieldProps): Re
                             label={getMoodLabel(mood)}
                             aria-checked={isSelected}
                             onPress={() => selectMood(mood)}
-                            style={styles.option}
+                            style={isList ? styles.listOption : styles.option}
                         >
                             <View
                                 style={[
@@ -53,10 +64,12 @@ export function MoodField({ label, value, onChange, error }: MoodFieldProps): Re
                                 <MoodFace mood={mood} size={faceSize} />
                             </View>
                             <Text
-                                variant={isSelected ? 'captionStrong' : 'caption'}
+                                variant={labelVariants[isSelected ? 'selected' : 'unselected']}
                                 color={isSelected ? 'primary' : 'secondary'}
                                 align="center"
-                                maxFontSizeMultiplier={fontScaleLimits.bar}
+                                maxFontSizeMultiplier={
+                                    isList ? fontScaleLimits.content : fontScaleLimits.bar
+                                }
                             >
                                 {getMoodLabel(mood)}
                             </Text>
@@ -70,7 +83,9 @@ export function MoodField({ label, value, onChange, error }: MoodFieldProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-    options: { flexDirection: 'row', marginHorizontal: -spacing.xs },
+    options: { marginHorizontal: -spacing.xs },
+    horizontal: { flexDirection: 'row' },
+    listOption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     option: { flex: 1, alignItems: 'center', gap: spacing.xs },
     ring: {
         padding: spacing.xxs,

@@ -1,8 +1,9 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, sizes, spacing } from '@/theme';
+import { spacing } from '@/theme';
+import { ActionBar } from './ActionBar';
 import { StackFrame } from './StackFrame';
 import type { StackHeaderProps } from './StackHeader';
 
@@ -12,14 +13,8 @@ interface FormFrameProps extends StackHeaderProps {
     children: ReactNode;
 }
 
-/** With large text, an error in the footer can be taller than the screen. */
-const MAX_FOOTER_HEIGHT_RATIO = 0.55;
-
 export function FormFrame({ footer, children, ...headerProps }: FormFrameProps): ReactElement {
-    const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const { height: windowHeight } = useWindowDimensions();
-    const footerRef = useRef<ScrollView>(null);
     const [footerHeight, setFooterHeight] = useState(0);
     return (
         <StackFrame {...headerProps}>
@@ -33,31 +28,14 @@ export function FormFrame({ footer, children, ...headerProps }: FormFrameProps):
             </KeyboardAwareScrollView>
             {/* The open keyboard covers the home indicator, so the offset cancels that inset. */}
             <KeyboardStickyView offset={{ opened: insets.bottom }}>
-                <ScrollView
-                    ref={footerRef}
-                    keyboardShouldPersistTaps="handled"
-                    alwaysBounceVertical={false}
-                    onContentSizeChange={() => footerRef.current?.scrollToEnd({ animated: false })}
-                    onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-                    style={[styles.footer, { maxHeight: windowHeight * MAX_FOOTER_HEIGHT_RATIO }]}
-                    contentContainerStyle={[
-                        styles.footerContent,
-                        { paddingBottom: insets.bottom + spacing.md },
-                    ]}
-                >
+                <ActionBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
                     {footer}
-                </ScrollView>
+                </ActionBar>
             </KeyboardStickyView>
         </StackFrame>
     );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
     content: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter },
-    footerContent: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: spacing.gutter },
-    footer: {
-        borderTopWidth: sizes.border,
-        borderTopColor: colors.borderColor,
-        backgroundColor: colors.screenBackground,
-    },
-}));
+});

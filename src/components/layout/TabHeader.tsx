@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
         paddingLeft: spacing.gutter,
         paddingRight: spacing.md,
     },
-    title: { flex: 1 },
+    title: { flex: 1, marginRight: spacing.xs },
     control: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xxs },
 });

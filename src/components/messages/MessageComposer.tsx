@@ -37,7 +37,7 @@ export function MessageComposer({ memberId, label }: MessageComposerProps): Reac
             )}
             {characterCount >= COUNTER_THRESHOLD && (
                 <View style={styles.counter}>
-                    <Text variant="caption" color="error" style={styles.fill}>
+                    <Text variant="caption" color="error" style={styles.warning}>
                         {isTooLong ? 'Too long for one message' : ''}
                     </Text>
                     <CharacterCounter count={characterCount} limit={TEXT_LIMITS.message} />
@@ -86,9 +86,14 @@ export function MessageComposer({ memberId, label }: MessageComposerProps): Reac
 
 const styles = StyleSheet.create({
     composer: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.gutter },
-    counter: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xs },
+    counter: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        columnGap: spacing.sm,
+        paddingHorizontal: spacing.xs,
+    },
     row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-    fill: { flex: 1 },
+    warning: { flexGrow: 1, flexShrink: 1 },
     box: { flex: 1, minHeight: sizes.touchTarget, borderRadius: radii.hero, overflow: 'hidden' },
     sizer: { flex: 1, opacity: 0 },
     text: {

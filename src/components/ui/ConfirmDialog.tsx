@@ -75,6 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
         width: '88%',
         maxWidth: 400,
         marginBottom: spacing.xxl,
+        overflow: 'hidden',
         borderRadius: radii.hero,
         borderWidth: sizes.border,
         borderColor: colors.borderColor,

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     minimal: { paddingHorizontal: 0 },
     halo: { marginBottom: spacing.sm, borderRadius: radii.pill },
     message: { maxWidth: 300 },
-    action: { marginTop: spacing.md },
+    action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },
 });

@@ -5,7 +5,10 @@ import { QueryContent } from './QueryContent';
 import type { QueryStatus } from './QueryError';
 import { Text } from './Text';
 
-function renderQuery(status: Partial<QueryStatus<string>>, { isOnline = true } = {}): void {
+function renderQuery(
+    status: Partial<QueryStatus<string>>,
+    { isOnline = true, isFullScreen = false } = {},
+): void {
     const services = createFakeServices();
     services.network.setOnline(isOnline);
     const query = {
@@ -16,7 +19,7 @@ function renderQuery(status: Partial<QueryStatus<string>>, { isOnline = true } =
         ...status,
     };
     renderWithProviders(
-        <QueryContent query={query} subject="your goals">
+        <QueryContent query={query} subject="your goals" isFullScreen={isFullScreen}>
             {(data) => <Text>{data}</Text>}
         </QueryContent>,
         services,
@@ -38,6 +41,13 @@ describe('QueryContent', () => {
     it('refetches on Retry', () => {
         const refetch = jest.fn();
         renderQuery({ isError: true, refetch });
+        fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+        expect(refetch).toHaveBeenCalledTimes(1);
+    });
+
+    it('refetches on Retry from a full-screen error', () => {
+        const refetch = jest.fn();
+        renderQuery({ isError: true, refetch }, { isFullScreen: true });
         fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
         expect(refetch).toHaveBeenCalledTimes(1);
     });
