@@ -25,7 +25,7 @@ async function openResolveForm(context: PageContext) {
     await context.page.getByLabel('Note (optional)').fill('Called him. Meeting tonight at 7.');
 }
 
-async function openCommentForm(context) {
+async function openCommentForm(context: PageContext) {
     await openMember(context, 'Marcus');
     await context.page.getByRole('button', { name: 'Add a comment' }).click();
     await context.page.getByRole('textbox', { name: 'Comment' }).fill('Thank you for telling me.');
