@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { hasErrorCode } from '@/api/errors';
 import { PersonDetail } from '@/components/admin/person/PersonDetail';
 import { StackFrame } from '@/components/layout/StackFrame';
+import { PersonHeaderSkeleton } from '@/components/memberDetail/PersonHeaderSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScrollContent } from '@/components/ui/ScrollContent';
@@ -27,7 +28,7 @@ export function PersonScreen({ route, navigation }: StackScreenProps<'Person'>):
                         subject="this person"
                         skeleton={
                             <>
-                                <SkeletonRows count={1} hasAvatar />
+                                <PersonHeaderSkeleton />
                                 <SkeletonRows count={3} hasAvatar={false} />
                             </>
                         }

@@ -1,8 +1,9 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '@/api/errors';
 import { StackFrame } from '@/components/layout/StackFrame';
 import { MemberSummary } from '@/components/memberDetail/MemberSummary';
-import { MemberSummarySkeleton } from '@/components/memberDetail/MemberSummarySkeleton';
+import { PersonHeaderSkeleton } from '@/components/memberDetail/PersonHeaderSkeleton';
 import { MemberTabContent, type MemberTab } from '@/components/memberDetail/MemberTabContent';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -13,6 +14,7 @@ import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { useMember } from '@/hooks/queries/useMember';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { StackScreenProps } from '@/navigation/types';
+import { findRosterMember } from '@/query/findRosterMember';
 
 const TAB_OPTIONS: { value: MemberTab; label: string }[] = [
     { value: 'checkIns', label: 'Check-ins' },
@@ -27,7 +29,10 @@ export function MemberDetailScreen({
 }: StackScreenProps<'MemberDetail'>): ReactElement {
     const { memberId } = route.params;
     const { organization } = useCurrentUser();
+    const queryClient = useQueryClient();
     const query = useMember(memberId);
+    // The roster's row names the member while `query` is loading or the phone is offline.
+    const member = query.data ?? findRosterMember(queryClient, memberId);
     const tabOptions = TAB_OPTIONS.filter(
         ({ value }) => value !== 'place' || organization.placeCheckinEnabled,
     );
@@ -50,13 +55,13 @@ export function MemberDetailScreen({
 
     const header = (
         <>
-            {query.data && <MemberSummary member={query.data} />}
-            {query.isPending && (
+            {member && <MemberSummary member={member} />}
+            {!member && query.isPending && (
                 <SkeletonGroup>
-                    <MemberSummarySkeleton />
+                    <PersonHeaderSkeleton />
                 </SkeletonGroup>
             )}
-            {!query.data && <QueryError query={query} subject="this member" />}
+            {!member && <QueryError query={query} subject="this member" />}
             <SegmentedPills
                 label="Member details"
                 options={tabOptions}

@@ -55,7 +55,9 @@ export function describeAuditEntry({
     const role = details.role ? ROLE_LABELS[details.role].toLowerCase() : 'another role';
     const descriptions: Record<AuditEntry['action'], string> = {
         member_data_read: `Viewed ${target}’s ${RESOURCE_NAMES[details.resource ?? 'check_ins']}`,
-        invite_created: details.role ? `Invited ${target} as ${role}` : `Invited ${target}`,
+        invite_created: details.role
+            ? `Invited ${target} as ${details.role === 'admin' ? 'an' : 'a'} ${role}`
+            : `Invited ${target}`,
         invite_resent: `Sent ${target} a new invite`,
         invite_revoked: `Revoked ${target}’s invite`,
         people_imported: `Imported ${formatCount(details.inviteCount ?? 0, 'person', 'people')} from a file`,

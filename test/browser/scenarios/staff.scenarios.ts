@@ -56,6 +56,23 @@ defineScenarios('roster', [
     { name: 'loading', login: 'maya', state: 'loading', pathPattern: /^\/members$/ },
     { name: 'error', login: 'maya', state: 'error', pathPattern: /^\/members$/ },
     { name: 'offline', login: 'maya', state: 'offline' },
+    {
+        name: 'goal-not-sent',
+        login: 'maya',
+        async steps(context) {
+            const { page, app, server } = context;
+            await openMemberTab('Noah', 'Goals')(context);
+            await page.getByRole('button', { name: 'Add a goal' }).click();
+            await page.getByRole('textbox', { name: 'Goal', exact: true }).fill('Find a sponsor');
+            await app.setOnline(false);
+            await page.getByRole('button', { name: 'Save goal' }).click();
+            await page.getByText('Waiting to sync').waitFor();
+            await server.query("UPDATE users SET coach_id = NULL WHERE email = 'noah@example.com'");
+            await app.setOnline(true);
+            await page.getByRole('button', { name: 'Go back' }).click();
+            await page.getByText('Goal change not sent').waitFor();
+        },
+    },
 ]);
 
 defineScenarios('alerts', [

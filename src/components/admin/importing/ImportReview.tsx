@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { StackFrame } from '@/components/layout/StackFrame';
 import { Button } from '@/components/ui/Button';
-import { LinkButton } from '@/components/ui/LinkButton';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useSendImport, type ImportPreview } from '@/hooks/mutations/usePeopleImport';
 import { useServices } from '@/services/ServicesContext';
@@ -39,9 +38,10 @@ export function ImportReview({ preview, onChooseFile }: ImportReviewProps): Reac
                 plan={plan}
                 isSent={isSent}
                 action={
-                    <LinkButton
+                    <Button
                         label="Choose another file"
-                        icon="folder-open-outline"
+                        variant="secondary"
+                        size="compact"
                         isDisabled={sendImport.isPending}
                         onPress={onChooseFile}
                     />

@@ -20,7 +20,7 @@ export function AddPeopleButton(): ReactElement {
     return (
         <>
             <IconButton
-                icon="person-add"
+                icon="add"
                 label="Add people"
                 variant="filled"
                 onPress={() => setIsSheetOpen(true)}

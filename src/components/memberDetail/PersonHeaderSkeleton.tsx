@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { radii, spacing } from '@/theme';
 
-export function MemberSummarySkeleton(): ReactElement {
+export function PersonHeaderSkeleton(): ReactElement {
     return (
         <View style={styles.summary}>
             <Skeleton width={56} height={56} radius={radii.pill} />
