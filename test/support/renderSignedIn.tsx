@@ -7,6 +7,7 @@ import { OverlayProvider } from '@/components/ui/OverlayProvider';
 import { SessionProvider } from '@/session/SessionProvider';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
 import { storeSession } from '../../dev/storeSession';
+import { disableActEnvironment } from './disableActEnvironment';
 import { renderWithProviders } from './renderWithProviders';
 
 /** Monday, January 11, at 18:24 in the organization's zone. */
@@ -64,6 +65,7 @@ export async function renderSignedIn(
     element: ReactElement,
     { user, organization, responses }: RenderSignedInOptions = {},
 ): Promise<FakeServices> {
+    disableActEnvironment();
     const currentUser: CurrentUser = {
         user: { ...DEFAULT_USER, ...user },
         organization: { ...DEFAULT_ORGANIZATION, ...organization },

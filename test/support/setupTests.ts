@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 declare const nodeNetworkGlobals: Record<string, unknown>;
@@ -9,6 +10,15 @@ for (const [name, value] of Object.entries(nodeNetworkGlobals)) {
 // `findBy*` and `waitFor` can include a server round trip and a screen's first module load, on
 // a busy two-core machine.
 configure({ asyncUtilTimeout: 30_000 });
+
+// TanStack Query cannot cancel the 1,000 ms delay before a retry, and Jest force-exits a worker that
+// is still running 500 ms after its last test.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+    setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+    clearTimeout: (timer) => clearTimeout(timer),
+    setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+    clearInterval: (timer) => clearInterval(timer),
+});
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
