@@ -75,8 +75,8 @@ it.each(operations.map((operation) => [operation.operationId, operation]))(
                 replacementList,
             );
             const { method, url } = formatRequest(operationId, request);
-            const response = await supertest(server.baseUrl)
-                [method](url)
+            const client = supertest(server.baseUrl);
+            const response = await client[method](url)
                 .auth(token, { type: 'bearer' })
                 .send(request.body);
             expect(response.status).toBeLessThan(500);
