@@ -11,7 +11,7 @@ import { useOutbox } from '@/hooks/useOutbox';
 import { saveGoal } from '@/outbox/operations/goals';
 import type { WithSyncState } from '@/outbox/overlay';
 import { useServices } from '@/services/ServicesContext';
-import { iconSizes, spacing, type ForegroundColor } from '@/theme';
+import { iconSizes, spacing, useIsCompactLayout, type ForegroundColor } from '@/theme';
 import type { Goal } from '@/utils/goals';
 import { GoalCheckbox } from './GoalCheckbox';
 import { useGoalDescription } from './useGoalDescription';
@@ -32,6 +32,7 @@ export function GoalRow({ goal, onToggle }: GoalRowProps): ReactElement {
     const navigation = useNavigation();
     const outbox = useOutbox();
     const { cipher } = useServices();
+    const isStacked = useIsCompactLayout();
     const description = useGoalDescription(goal);
     const { id, memberId, title, detail, dueDate, isCoachSet, status } = goal;
     const isCompleted = goal.completedAt !== null;
@@ -47,6 +48,15 @@ export function GoalRow({ goal, onToggle }: GoalRowProps): ReactElement {
             isCoachSet,
         });
     }
+
+    const undoButton = onToggle && isUndoable && (
+        <LinkButton
+            label="Undo"
+            accessibilityLabel={`Undo completing ${title}`}
+            onPress={() => onToggle(goal)}
+            style={isStacked && styles.stackedUndo}
+        />
+    );
 
     return (
         <RowFrame>
@@ -76,14 +86,9 @@ export function GoalRow({ goal, onToggle }: GoalRowProps): ReactElement {
                             <Icon name="chevron-forward" size={iconSizes.sm} color="tertiary" />
                         )}
                     </Touchable>
-                    {onToggle && isUndoable && (
-                        <LinkButton
-                            label="Undo"
-                            accessibilityLabel={`Undo completing ${title}`}
-                            onPress={() => onToggle(goal)}
-                        />
-                    )}
+                    {!isStacked && undoButton}
                 </View>
+                {isStacked && undoButton}
                 <RecordSyncStatus record={goal} onSaveCopy={saveCopy} style={styles.status} />
             </View>
         </RowFrame>
@@ -104,6 +109,12 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: spacing.md,
         paddingVertical: spacing.xxs,
+    },
+    stackedUndo: {
+        alignSelf: 'flex-start',
+        justifyContent: 'flex-start',
+        marginLeft: iconSizes.lg + spacing.md,
+        marginVertical: -spacing.sm,
     },
     status: { paddingLeft: iconSizes.lg + spacing.md },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '@/theme';
 import { EmptyState } from './EmptyState';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -11,6 +12,8 @@ interface LoadFailureProps {
 
 /** Takes the place of `InlineError` on a screen that has no content to show below it. */
 export function LoadFailure({ message, onRetry, isRetrying }: LoadFailureProps): ReactElement {
+    // The full form would push Retry out of view on a small phone.
+    const isCompact = useIsCompactLayout();
     useAnnouncement(message);
     return (
         <View role="alert" style={styles.failure}>
@@ -18,7 +21,8 @@ export function LoadFailure({ message, onRetry, isRetrying }: LoadFailureProps):
                 icon="alert-circle-outline"
                 tone="neutral"
                 title={message}
-                message="Please try again in a moment."
+                message={isCompact ? undefined : 'Please try again in a moment.'}
+                isCompact={isCompact}
                 action={{ label: 'Retry', onPress: onRetry, isLoading: isRetrying }}
             />
         </View>
@@ -26,5 +30,5 @@ export function LoadFailure({ message, onRetry, isRetrying }: LoadFailureProps):
 }
 
 const styles = StyleSheet.create({
-    failure: { flexGrow: 1 },
+    failure: { flexGrow: 1, justifyContent: 'center' },
 });
