@@ -33,7 +33,7 @@ export function MemberCheckInList({
     return (
         <PagedList
             query={query}
-            subject="the check-ins"
+            subject="their history"
             layout="cards"
             items={checkIns}
             getKey={({ id }) => id}
