@@ -1,7 +1,6 @@
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../db/database.ts';
-import type { DB } from '../../db/generatedTypes.ts';
 import type { SessionContext } from '../../db/sessionTransaction.ts';
 import { dateSchema } from '../../http/fields.ts';
 import { createPage, decodeCursor, type Page } from '../../http/pagination.ts';
@@ -14,33 +13,37 @@ import {
     type CheckInListQuery,
 } from './schemas.ts';
 
-const CHECK_IN_COLUMNS = [
-    'id',
-    'memberId',
-    'kind',
-    'localDate',
-    'mood',
-    'craving',
-    'sleepHours',
-    'note',
-    'wins',
-    'challenges',
-    'createdAt',
-    'updatedAt',
-    'receivedAt',
-    sql<number>`(
+// These are the busiest statements, so they are plain SQL: building them with the query builder
+// takes a seventh of a check-in's processor time.
+const CHECK_IN_COLUMNS = sql`
+    id, member_id, kind, local_date, mood, craving, sleep_hours, note, wins, challenges,
+    created_at, updated_at, received_at,
+    (
         SELECT count(*) FROM check_in_comments comments
         WHERE comments.member_id = check_ins.member_id AND comments.check_in_id = check_ins.id
-    )`.as('commentCount'),
-] as const;
+    ) AS comment_count`;
 
 const sortKeySchema = z.tuple([dateSchema, checkInKindSchema]);
 
-function selectCheckIns(
+async function selectCheckIns(
     db: Database,
-    memberId: string,
-): SelectQueryBuilder<DB, 'checkIns', CheckIn> {
-    return db.selectFrom('checkIns').select(CHECK_IN_COLUMNS).where('memberId', '=', memberId);
+    conditions: RawBuilder<unknown>[],
+    limit: number,
+): Promise<CheckIn[]> {
+    const { rows } = await sql<CheckIn>`
+        SELECT ${CHECK_IN_COLUMNS} FROM check_ins
+        WHERE ${sql.join(conditions, sql` AND `)}
+        ORDER BY local_date DESC, kind DESC
+        LIMIT ${limit}`.execute(db);
+    return rows;
+}
+
+async function selectCheckIn(db: Database, condition: RawBuilder<unknown>): Promise<CheckIn> {
+    const [checkIn] = await selectCheckIns(db, [condition], 1);
+    if (checkIn === undefined) {
+        throw createNotFoundError();
+    }
+    return checkIn;
 }
 
 export async function listCheckIns(
@@ -49,31 +52,25 @@ export async function listCheckIns(
     { from, to, kind, cursor, limit }: CheckInListQuery,
 ): Promise<Page<CheckIn>> {
     const sortKey = decodeCursor(cursor, sortKeySchema);
-    let query = selectCheckIns(db, memberId)
-        .orderBy('localDate', 'desc')
-        .orderBy('kind', 'desc')
-        .limit(limit + 1);
+    const conditions = [sql`member_id = ${memberId}`];
     if (from) {
-        query = query.where('localDate', '>=', from);
+        conditions.push(sql`local_date >= ${from}`);
     }
     if (to) {
-        query = query.where('localDate', '<=', to);
+        conditions.push(sql`local_date <= ${to}`);
     }
     if (kind) {
-        query = query.where('kind', '=', kind);
+        conditions.push(sql`kind = ${kind}`);
     }
     if (sortKey) {
-        query = query.where((eb) =>
-            eb(eb.refTuple('localDate', 'kind'), '<', eb.tuple(...sortKey)),
-        );
+        conditions.push(sql`(local_date, kind) < (${sql.join(sortKey)})`);
     }
-    return createPage(await query.execute(), limit, (checkIn) => [checkIn.localDate, checkIn.kind]);
+    const rows = await selectCheckIns(db, conditions, limit + 1);
+    return createPage(rows, limit, (checkIn) => [checkIn.localDate, checkIn.kind]);
 }
 
 export function getCheckIn(db: Database, memberId: string, checkInId: string): Promise<CheckIn> {
-    return selectCheckIns(db, memberId)
-        .where('id', '=', checkInId)
-        .executeTakeFirstOrThrow(createNotFoundError);
+    return selectCheckIn(db, sql`member_id = ${memberId} AND id = ${checkInId}`);
 }
 
 /** Gets the check-in of the day, or of the ISO week, that contains localDate. */
@@ -83,48 +80,33 @@ export function getCheckInForPeriod(
     { kind, localDate }: CheckInKey,
 ): Promise<CheckIn> {
     const periodUnit = kind === 'daily' ? 'day' : 'week';
-    return selectCheckIns(db, memberId)
-        .where('kind', '=', kind)
-        .where(
-            'periodStart',
-            '=',
-            sql<string>`date_trunc(${periodUnit}, ${localDate}::timestamp)::date`,
-        )
-        .executeTakeFirstOrThrow();
+    return selectCheckIn(
+        db,
+        sql`member_id = ${memberId} AND kind = ${kind}
+            AND period_start = date_trunc(${periodUnit}, ${localDate}::timestamp)::date`,
+    );
 }
 
 /** Stores input for its period. Returns undefined when the stored updatedAt is not earlier. */
-export function upsertCheckIn(
+export async function upsertCheckIn(
     { db, caller, now }: SessionContext,
     { kind, localDate }: CheckInKey,
-    input: CheckInInput,
+    { mood, craving, sleepHours, note, wins, challenges, updatedAt }: CheckInInput,
 ): Promise<CheckIn | undefined> {
-    const values = {
-        localDate,
-        mood: input.mood,
-        craving: input.craving,
-        sleepHours: input.sleepHours,
-        note: input.note || null,
-        wins: input.wins || null,
-        challenges: input.challenges || null,
-        updatedAt: input.updatedAt,
-        receivedAt: now,
-    };
-    return db
-        .insertInto('checkIns')
-        .values({
-            ...values,
-            orgId: caller.orgId,
-            memberId: caller.userId,
-            kind,
-            createdAt: input.updatedAt,
-        })
-        .onConflict((conflict) =>
-            conflict
-                .constraint('check_ins_period_key')
-                .doUpdateSet(values)
-                .where('checkIns.updatedAt', '<', input.updatedAt),
+    const { rows } = await sql<CheckIn>`
+        INSERT INTO check_ins (
+            org_id, member_id, kind, local_date, mood, craving, sleep_hours,
+            note, wins, challenges, created_at, updated_at, received_at
+        ) VALUES (
+            ${caller.orgId}, ${caller.userId}, ${kind}, ${localDate}, ${mood}, ${craving}, ${sleepHours},
+            ${note || null}, ${wins || null}, ${challenges || null}, ${updatedAt}, ${updatedAt}, ${now}
         )
-        .returning(CHECK_IN_COLUMNS)
-        .executeTakeFirst();
+        ON CONFLICT ON CONSTRAINT check_ins_period_key DO UPDATE
+        SET local_date = excluded.local_date, mood = excluded.mood, craving = excluded.craving,
+            sleep_hours = excluded.sleep_hours, note = excluded.note, wins = excluded.wins,
+            challenges = excluded.challenges, updated_at = excluded.updated_at,
+            received_at = excluded.received_at
+        WHERE check_ins.updated_at < excluded.updated_at
+        RETURNING ${CHECK_IN_COLUMNS}`.execute(db);
+    return rows[0];
 }
