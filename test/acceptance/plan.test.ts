@@ -30,7 +30,7 @@ it('offers no editing until the plan has loaded', async () => {
     await device.launch(member);
     await pressButton('Recovery plan');
 
-    await screen.findByText(/load your plan when you're back online/);
+    await screen.findByText(/load your plan when you’re back online/);
     expect(screen.queryByRole('button', { name: /^(Add|Edit) triggers/ })).not.toBeOnTheScreen();
 });
 
