@@ -92,12 +92,14 @@ CREATE FUNCTION create_notifications(
     acting_user_id uuid DEFAULT get_caller_id()
 ) RETURNS void LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-    notification_id uuid;
+    notification_ids uuid[];
 BEGIN
-    FOR notification_id IN
+    WITH created AS (
         INSERT INTO notifications (org_id, user_id, kind, member_id, subject_id, actor_id, created_at)
-        SELECT org_id, id, notification_kind, target_member_id, target_subject_id,
-            nullif(acting_user_id, target_member_id), creation_time
+        -- A member's notification is always about that member, so one call serves many members.
+        SELECT org_id, id, notification_kind,
+            CASE role WHEN 'member' THEN id ELSE target_member_id END,
+            target_subject_id, nullif(acting_user_id, target_member_id), creation_time
         FROM users
         WHERE id = ANY (recipient_ids) AND status = 'active' AND id IS DISTINCT FROM acting_user_id
         -- Concurrent calls lock the rows that they renew in the same order.
@@ -108,12 +110,16 @@ BEGIN
                 created_at = excluded.created_at,
                 read_at = NULL
         RETURNING id
-    LOOP
-        -- Midnight's batch runs later, so that it delays no support alert.
-        PERFORM enqueue_job(
-            'send_push',
-            json_build_object('notificationId', notification_id),
-            job_priority => CASE notification_kind WHEN 'missed_checkin' THEN 1 ELSE 0 END
-        );
-    END LOOP;
+    )
+    SELECT array_agg(id) INTO notification_ids FROM created;
+
+    PERFORM graphile_worker.add_jobs(ARRAY(
+        SELECT json_populate_record(NULL::graphile_worker.job_spec, json_build_object(
+            'identifier', 'send_push',
+            'payload', json_build_object('notificationId', notification_id),
+            -- Midnight's batch runs later, so that it delays no support alert.
+            'priority', CASE notification_kind WHEN 'missed_checkin' THEN 1 ELSE 0 END
+        ))
+        FROM unnest(notification_ids) notification_id
+    ));
 END $$;

@@ -269,8 +269,7 @@ BEGIN
     )
     SELECT array_agg(DISTINCT member_id) INTO member_ids FROM occurrences;
 
-    PERFORM create_notifications(ARRAY[member_id], 'missed_checkin', member_id, NULL, run_time)
-    FROM unnest(member_ids) member_id;
+    PERFORM create_notifications(member_ids, 'missed_checkin', NULL, NULL, run_time);
     PERFORM create_notifications(array_agg(DISTINCT staff_id), 'missed_checkin', NULL, NULL, run_time)
     FROM unnest(member_ids) member_id, unnest(get_responsible_staff_ids(member_id)) staff_id;
 
