@@ -86,6 +86,8 @@ CREATE TABLE users (
 CREATE INDEX ON users (coach_id);
 CREATE INDEX ON users (house_id);
 CREATE INDEX ON users (org_id, role);
+-- Enum comparisons are not leakproof, so under a policy only a partial index can filter by role.
+CREATE INDEX ON users (org_id) WHERE role <> 'member';
 
 CREATE TABLE credentials (
     user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,

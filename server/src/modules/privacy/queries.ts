@@ -15,7 +15,8 @@ export async function listDataViewers({ db, caller }: SessionContext): Promise<D
         SELECT staff.id, staff.display_name, staff.role,
             staff.id IS NOT DISTINCT FROM member.coach_id AS is_coach
         FROM users member
-        JOIN users staff ON staff.org_id = member.org_id AND staff.status = 'active'
+        JOIN users staff ON staff.org_id = member.org_id
+            AND staff.role <> 'member' AND staff.status = 'active'
         WHERE member.id = ${caller.userId} AND (
             staff.role = 'admin'
             OR (staff.role = 'coach' AND staff.id = member.coach_id)
