@@ -70,7 +70,6 @@ defineScenarios('sign-in', [
             await server.query(
                 "UPDATE users SET status = 'deactivated' WHERE email = 'jordan@example.com'",
             );
-            await page.reload();
             await expect(page.getByText('You’ve been signed out')).toBeVisible();
         },
     },
