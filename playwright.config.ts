@@ -14,6 +14,8 @@ export default defineConfig<BrowserOptions>({
     outputDir: process.env.BROWSER_OUTPUT_DIRECTORY,
     globalSetup: './test/browser/support/servePreview.ts',
     forbidOnly: Boolean(process.env.CI),
+    // A retried test is still listed as flaky.
+    retries: process.env.CI ? 1 : 0,
     fullyParallel: true,
     timeout: 90_000,
     expect: { timeout: 15_000 },
